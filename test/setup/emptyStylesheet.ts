@@ -1,0 +1,2 @@
+// Replaces global.css, which only Metro and webpack compile.
+export {};
