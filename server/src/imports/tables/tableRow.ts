@@ -1,0 +1,38 @@
+import type {Coordinates} from '../../apiTypes.js';
+
+/** One CSV record or GeoJSON feature. */
+export type TableRow = {
+  /** Identifies the row in reports, such as `line 12`. */
+  location: string;
+  /** Keyed by normalized column name. */
+  cells: Map<string, string>;
+  /** The position of a GeoJSON feature. */
+  point?: Coordinates;
+  /** Set when the row's structure makes its cells unreliable. */
+  parseError?: string;
+};
+
+export function normalizeColumnName(column: string): string {
+  return column.trim().toLowerCase();
+}
+
+/** Returns the trimmed text of a cell, or '' when the row lacks it. */
+export function getCell(row: TableRow, column: string): string {
+  const value = row.cells.get(normalizeColumnName(column)) ?? '';
+  return value.replaceAll(/\r\n?/g, '\n').normalize().trim();
+}
+
+/** Degrees have no thousands separator, so a comma is always a decimal mark. */
+function parseDegrees(text: string): number {
+  const normalizedText = text.trim().replace(',', '.').replace('−', '-');
+  return /^[-+]?\d+(\.\d+)?$/.test(normalizedText)
+    ? Number(normalizedText)
+    : NaN;
+}
+
+export function parseCoordinates(
+  latitudeText: string,
+  longitudeText: string,
+): Coordinates {
+  return {lat: parseDegrees(latitudeText), lng: parseDegrees(longitudeText)};
+}
