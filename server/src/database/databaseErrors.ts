@@ -9,8 +9,9 @@ const NETWORK_ERROR_CODES = new Set([
   'ETIMEDOUT',
 ]);
 
-// SQLSTATE classes 08 (connection), 53 (resources) and 57 (shutdown, statement timeout).
-const UNAVAILABLE_SQLSTATE_PATTERN = /^(08|53|57)[0-9A-Z]{3}$/;
+// SQLSTATE classes 08 (connection), 40 (deadlock), 53 (resources) and
+// 57 (shutdown, statement timeout), and 55P03 (lock timeout).
+const UNAVAILABLE_SQLSTATE_PATTERN = /^((08|40|53|57)[0-9A-Z]{3}|55P03)$/;
 
 // pg gives its own connection and timeout errors no code.
 const UNAVAILABLE_MESSAGE_PATTERN =
@@ -49,8 +50,8 @@ export function describeError(error: unknown): string {
     return String(error);
   }
   const code = getErrorCode(error);
-  if (NETWORK_ERROR_CODES.has(code)) {
-    return `Cannot reach PostgreSQL (${code}). Start it, or set DATABASE_URL to a running server.`;
+  if (NETWORK_ERROR_CODES.has(code) || error.message === 'timeout expired') {
+    return `Cannot reach PostgreSQL (${code || error.message}). Start it, or set DATABASE_URL to a running server.`;
   }
   if (
     /^extension ".+" is not available|extension control file/.test(

@@ -1,7 +1,9 @@
+import {readdir} from 'node:fs/promises';
 import {fileURLToPath} from 'node:url';
 
 import {runner} from 'node-pg-migrate';
-import pg from 'pg';
+
+import {withConnection} from './pool.js';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(
   new URL('../../migrations', import.meta.url),
@@ -10,10 +12,8 @@ const MIGRATIONS_TABLE = 'migrations';
 
 /** Applies the pending migrations in one transaction and returns their names. */
 export async function runMigrations(databaseUrl: string): Promise<string[]> {
-  const client = new pg.Client(databaseUrl);
-  await client.connect();
-  try {
-    const migrations = await runner({
+  const migrations = await withConnection(databaseUrl, client =>
+    runner({
       dbClient: client,
       dir: MIGRATIONS_DIRECTORY,
       migrationsTable: MIGRATIONS_TABLE,
@@ -21,9 +21,24 @@ export async function runMigrations(databaseUrl: string): Promise<string[]> {
       singleTransaction: true,
       advisoryLockMode: 'wait',
       log: () => {},
-    });
-    return migrations.map(migration => migration.name);
-  } finally {
-    await client.end();
+    }),
+  );
+  return migrations.map(migration => migration.name);
+}
+
+export async function assertMigrated(databaseUrl: string): Promise<void> {
+  const {rows} = await withConnection(databaseUrl, client =>
+    client.query<{name: string}>(`SELECT name FROM ${MIGRATIONS_TABLE}`),
+  );
+  const appliedFileNames = rows.map(row => `${row.name}.sql`);
+  const fileNames = await readdir(MIGRATIONS_DIRECTORY);
+  const pendingFileNames = fileNames.filter(
+    fileName =>
+      fileName.endsWith('.sql') && !appliedFileNames.includes(fileName),
+  );
+  if (pendingFileNames.length > 0) {
+    throw new Error(
+      `The database lacks ${pendingFileNames.join(', ')}. Run \`npm run migrate\` in server/.`,
+    );
   }
 }

@@ -2,6 +2,8 @@ import pg from 'pg';
 
 export type Queryable = Pick<pg.Pool, 'query'>;
 
+const CONNECTION_TIMEOUT_MS = 10_000;
+
 export function createPool(
   databaseUrl: string,
   options: pg.PoolConfig = {},
@@ -36,6 +38,24 @@ export async function withTransaction<Result>(
       () => client.release(true),
     );
     throw error;
+  }
+}
+
+/** Runs queries on a connection of their own, for commands that need no pool. */
+export async function withConnection<Result>(
+  databaseUrl: string,
+  runQueries: (client: pg.Client) => Promise<Result>,
+): Promise<Result> {
+  const client = new pg.Client({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  client.on('error', ignoreError);
+  await client.connect();
+  try {
+    return await runQueries(client);
+  } finally {
+    await client.end();
   }
 }
 

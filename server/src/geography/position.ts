@@ -1,19 +1,25 @@
-import {iso1A2Code} from '@rapideditor/country-coder';
-import {find as findTimeZones} from 'geo-tz/all';
+import {feature as findRegion} from '@rapideditor/country-coder';
+import {getCountryForTimezone} from 'countries-and-timezones';
+import {find as findTimeZones, setCache} from 'geo-tz/all';
+import {LRUCache} from 'lru-cache';
 import ngeohash from 'ngeohash';
 
 import type {Coordinates, Restroom} from '../apiTypes.js';
 
 const MAX_GEOHASH_LENGTH = 12;
+const MAX_CACHED_BOUNDARY_TILES = 2000;
+
+// By default geo-tz keeps every boundary tile that it has decoded.
+setCache({store: new LRUCache({max: MAX_CACHED_BOUNDARY_TILES})});
 
 export type PositionFields = Pick<
   Restroom,
   'lat' | 'lng' | 'geohash' | 'countryCode' | 'timeZone'
 >;
 
-/** ISO 3166-1 alpha-2, or null on the open sea. A territory such as Puerto Rico has its country's code. */
-export function getCountryCode({lat, lng}: Coordinates): string | null {
-  return iso1A2Code([lng, lat]);
+/** ISO 3166-1 alpha-2, or null beyond territorial waters. A territory such as Puerto Rico has its country's code. */
+export function getCountryCode(point: Coordinates): string | null {
+  return getTimeZoneCountryCode(getTimeZone(point));
 }
 
 export function getTimeZone({lat, lng}: Coordinates): string {
@@ -33,7 +39,8 @@ export function getPositionFields(
   point: Coordinates,
   supportedCountries: readonly string[],
 ): PositionFields | null {
-  const countryCode = getCountryCode(point);
+  const timeZone = getTimeZone(point);
+  const countryCode = getTimeZoneCountryCode(timeZone);
   if (countryCode === null || !supportedCountries.includes(countryCode)) {
     return null;
   }
@@ -42,6 +49,17 @@ export function getPositionFields(
     lng: point.lng,
     geohash: getGeohash(point),
     countryCode,
-    timeZone: getTimeZone(point),
+    timeZone,
   };
+}
+
+// Every zone in geo-tz/all lies in one country and follows its border exactly.
+// country-coder's own outlines are simplified: they put Terrapin Point, on the
+// US side of Niagara Falls, in Canada.
+function getTimeZoneCountryCode(timeZone: string): string | null {
+  const territory = getCountryForTimezone(timeZone);
+  if (!territory) {
+    return null;
+  }
+  return findRegion(territory.id)?.properties.country ?? territory.id;
 }

@@ -1,6 +1,18 @@
+import type {PoolClient} from 'pg';
+
 import type {Restroom} from '../apiTypes.js';
 import type {Queryable} from '../database/pool.js';
 import {ApiError} from '../http/ApiError.js';
+
+type RestroomState = {
+  id: string;
+  isVisible: boolean;
+  mergedIntoId: string | null;
+};
+
+const SELECT_STATE_SQL = `
+  SELECT id, is_visible AS "isVisible", merged_into_id AS "mergedIntoId"
+  FROM restrooms WHERE id = $1`;
 
 /** The visible restrooms under the geohash prefixes, as the text of a JSON array in a stable order. */
 export async function getRestroomsJson(
@@ -23,7 +35,7 @@ export async function getRestroomsJson(
   return `[${rows[0]?.items ?? ''}]`;
 }
 
-/** Returns hidden restrooms too. */
+/** Returns hidden and merged restrooms too. */
 export async function getRestroom(
   database: Queryable,
   restroomId: string,
@@ -33,10 +45,41 @@ export async function getRestroom(
     text: 'SELECT response_json::json AS restroom FROM restroom_responses WHERE id = $1',
     values: [restroomId],
   });
-  if (!rows[0]) {
+  return requireRow(rows, restroomId).restroom;
+}
+
+/** The restroom itself, or the one it was merged into. */
+export async function getRemainingRestroom(
+  database: Queryable,
+  restroomId: string,
+): Promise<Restroom> {
+  const {rows} = await database.query<RestroomState>(SELECT_STATE_SQL, [
+    restroomId,
+  ]);
+  const {mergedIntoId} = requireRow(rows, restroomId);
+  return mergedIntoId === null
+    ? getRestroom(database, restroomId)
+    : getRemainingRestroom(database, mergedIntoId);
+}
+
+/** Serialises the writers of one restroom until the transaction ends. */
+export async function lockRestroom(
+  client: PoolClient,
+  restroomId: string,
+): Promise<RestroomState> {
+  const {rows} = await client.query<RestroomState>({
+    name: 'lock-restroom',
+    text: `${SELECT_STATE_SQL} FOR NO KEY UPDATE`,
+    values: [restroomId],
+  });
+  return requireRow(rows, restroomId);
+}
+
+function requireRow<Row>([row]: Row[], restroomId: string): Row {
+  if (!row) {
     throw new ApiError('not_found', `restroom ${restroomId} does not exist`);
   }
-  return rows[0].restroom;
+  return row;
 }
 
 function getDisjointPrefixes(geohashes: readonly string[]): string[] {

@@ -1,19 +1,35 @@
 import {type Request, Router} from 'express';
 import type {Pool} from 'pg';
 
+import type {AddRestroomRequest} from '../apiTypes.js';
+import {sendContributionResult} from '../contributions/sendContributionResult.js';
+import type {JsonRequest} from '../http/JsonRequest.js';
+import {addRestroom} from './addRestroom.js';
 import {getRestroomsJson} from './restroomQueries.js';
 
 type GetRestroomsRequest = Request<object, string, never, {geohash: string[]}>;
 
-export function createRestroomsRouter(pool: Pool): Router {
-  return Router().get(
+export function createRestroomsRouter(
+  pool: Pool,
+  supportedCountries: readonly string[],
+): Router {
+  const router = Router();
+
+  router.get('/restrooms', async (request: GetRestroomsRequest, response) => {
+    const restroomsJson = await getRestroomsJson(pool, request.query.geohash);
+    response
+      .type('json')
+      .set('Cache-Control', 'no-cache')
+      .send(`{"restrooms":${restroomsJson}}`);
+  });
+
+  router.post(
     '/restrooms',
-    async (request: GetRestroomsRequest, response) => {
-      const restroomsJson = await getRestroomsJson(pool, request.query.geohash);
-      response
-        .type('json')
-        .set('Cache-Control', 'no-cache')
-        .send(`{"restrooms":${restroomsJson}}`);
+    async (request: JsonRequest<AddRestroomRequest>, response) => {
+      const result = await addRestroom(pool, request.body, supportedCountries);
+      sendContributionResult(response, result);
     },
   );
+
+  return router;
 }

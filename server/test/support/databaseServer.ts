@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 
-import pg from 'pg';
+import {withConnection} from '../../src/database/pool.js';
 
 const SERVER_URL =
   process.env.DATABASE_URL || 'postgres://postgres:postgres@localhost:5432';
@@ -17,13 +17,9 @@ export function getDatabaseUrl(databaseName: string): string {
 
 /** Runs a statement in the server's maintenance database. */
 export async function runAdminStatement(statement: string): Promise<void> {
-  const client = new pg.Client(getDatabaseUrl('postgres'));
-  await client.connect();
-  try {
-    await client.query(statement);
-  } finally {
-    await client.end();
-  }
+  await withConnection(getDatabaseUrl('postgres'), client =>
+    client.query(statement),
+  );
 }
 
 export function dropDatabase(databaseName: string): Promise<void> {

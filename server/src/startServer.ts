@@ -1,0 +1,95 @@
+import {once} from 'node:events';
+import {createServer, type Server} from 'node:http';
+import {isIPv6} from 'node:net';
+
+import {createHttpTerminator} from 'http-terminator';
+import type {PoolConfig} from 'pg';
+import {type Logger, pino} from 'pino';
+
+import {createApp} from './createApp.js';
+import {assertMigrated} from './database/migrations.js';
+import {createPool} from './database/pool.js';
+import type {ReceiptVerifiers} from './entitlements/ReceiptVerifier.js';
+import {runCommand} from './runCommand.js';
+import type {Settings} from './settings.js';
+
+export type RunningServer = {
+  url: string;
+  /** Stops accepting requests, lets those in progress finish, then releases every resource. */
+  close: () => Promise<void>;
+};
+
+const SHUTDOWN_TIMEOUT_MS = 10_000;
+
+// Every wait is bounded, so that overload or a silent database gives a 503
+// before the app's 10 s timeout instead of a backlog.
+const REQUEST_POOL_OPTIONS: PoolConfig = {
+  max: 10,
+  connectionTimeoutMillis: 2000,
+  lock_timeout: 2000,
+  statement_timeout: 5000,
+  query_timeout: 6000,
+  idle_in_transaction_session_timeout: 10_000,
+};
+
+export async function startServer(
+  settings: Settings,
+  receiptVerifiers: ReceiptVerifiers,
+  logger: Logger = pino({base: null}),
+): Promise<RunningServer> {
+  await assertMigrated(settings.databaseUrl);
+
+  const {dataDirectory} = settings;
+  const pool = createPool(settings.databaseUrl, REQUEST_POOL_OPTIONS);
+  const routingEngine = createRoutingEngine({pool, dataDirectory});
+  const tileService = createTileService({pool, dataDirectory});
+  const server = createServer(
+    createApp({
+      settings,
+      logger,
+      pool,
+      receiptVerifiers,
+      routingEngine,
+      tileService,
+    }),
+  );
+  const terminator = createHttpTerminator({
+    server,
+    gracefulTerminationTimeout: SHUTDOWN_TIMEOUT_MS,
+  });
+
+  async function releaseResources(): Promise<void> {
+    await Promise.all([routingEngine.close(), tileService.close()]);
+    await pool.end();
+  }
+
+  try {
+    await once(server.listen(settings.port, settings.host), 'listening');
+  } catch (error) {
+    await releaseResources();
+    throw error;
+  }
+
+  const url = getServerUrl(server);
+  logger.info(`Listening on ${url}`);
+  let closing: Promise<void> | undefined;
+  return {
+    url,
+    close: () => (closing ??= terminator.terminate().then(releaseResources)),
+  };
+}
+
+export function closeOnSignals(server: RunningServer): void {
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.on(signal, () => runCommand(server.close));
+  }
+}
+
+function getServerUrl(server: Server): string {
+  const socketAddress = server.address();
+  if (socketAddress === null || typeof socketAddress === 'string') {
+    throw new Error('The server is not listening on a TCP port');
+  }
+  const {address, port} = socketAddress;
+  return `http://${isIPv6(address) ? `[${address}]` : address}:${port}`;
+}
