@@ -2,7 +2,6 @@ import {once} from 'node:events';
 import {createServer, type Server} from 'node:http';
 import {isIPv6} from 'node:net';
 
-import {createHttpTerminator} from 'http-terminator';
 import type {PoolConfig} from 'pg';
 import {type Logger, pino} from 'pino';
 
@@ -10,8 +9,10 @@ import {createApp} from './createApp.js';
 import {assertMigrated} from './database/migrations.js';
 import {createPool} from './database/pool.js';
 import type {ReceiptVerifiers} from './entitlements/ReceiptVerifier.js';
+import {createRoutingEngine} from './routing/routingEngine.js';
 import {runCommand} from './runCommand.js';
 import type {Settings} from './settings.js';
+import {createTileService} from './tiles/tileService.js';
 
 export type RunningServer = {
   url: string;
@@ -53,10 +54,6 @@ export async function startServer(
       tileService,
     }),
   );
-  const terminator = createHttpTerminator({
-    server,
-    gracefulTerminationTimeout: SHUTDOWN_TIMEOUT_MS,
-  });
 
   async function releaseResources(): Promise<void> {
     await Promise.all([routingEngine.close(), tileService.close()]);
@@ -75,7 +72,7 @@ export async function startServer(
   let closing: Promise<void> | undefined;
   return {
     url,
-    close: () => (closing ??= terminator.terminate().then(releaseResources)),
+    close: () => (closing ??= closeHttpServer(server).then(releaseResources)),
   };
 }
 
@@ -83,6 +80,15 @@ export function closeOnSignals(server: RunningServer): void {
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.on(signal, () => runCommand(server.close));
   }
+}
+
+async function closeHttpServer(server: Server): Promise<void> {
+  const timer = setTimeout(
+    () => server.closeAllConnections(),
+    SHUTDOWN_TIMEOUT_MS,
+  );
+  await once(server.close(), 'close');
+  clearTimeout(timer);
 }
 
 function getServerUrl(server: Server): string {
