@@ -1,0 +1,133 @@
+import type {Geometry} from 'geojson';
+import type {PoolClient} from 'pg';
+
+import type {PlaceType} from '../../apiTypes.js';
+import {normalizeText} from '../../search/normalizeText.js';
+import {readBatches} from '../batches.js';
+import {reportStep} from '../progress.js';
+
+export const MAX_PLACE_NAME_LENGTH = 200;
+
+/** The fields are described on the `place_records` table. */
+export type PlaceRecord = {
+  source: 'geonamesCity' | 'geonamesPostal' | 'osm';
+  areaKey: string;
+  sourceId: string;
+  name: string;
+  alternativeNames: string[];
+  placeType: PlaceType;
+  countryCode: string;
+  stateCode?: string;
+  postalCode?: string;
+  importance: number;
+  geometry: Geometry;
+};
+
+export type SavedRowCount = {
+  outcome: 'added' | 'updated' | 'unchanged' | 'merged' | 'hidden';
+  rowCount: number;
+};
+
+const STAGED_COLUMNS = `
+  source text, area_key text, source_id text, name text, search_names text[], place_type text,
+  country_code text, state_code text, postal_code text, importance real, shape geometry`;
+
+const SAVE_STAGED_PLACES_SQL = `
+  WITH incoming AS (
+    SELECT DISTINCT ON (source, area_key, source_id)
+      source, area_key, source_id, name, search_names, place_type, country_code, state_code, postal_code, importance,
+      ST_ClosestPoint(shape, ST_Centroid(shape)) AS location, ST_Envelope(shape) AS extent
+    FROM staged_places
+    ORDER BY source, area_key, source_id, ST_Dimension(shape) DESC, shape
+  ), saved AS (
+    INSERT INTO place_records AS record (
+      source, area_key, source_id, name, search_names, place_type, country_code, state_code, postal_code, importance,
+      location, extent
+    )
+    SELECT * FROM incoming
+    ON CONFLICT (source, area_key, source_id) DO UPDATE SET
+      name = excluded.name, search_names = excluded.search_names, place_type = excluded.place_type,
+      country_code = excluded.country_code, state_code = excluded.state_code, importance = excluded.importance,
+      location = excluded.location, extent = excluded.extent, is_hidden = false
+    WHERE to_jsonb(record) - 'id' <> to_jsonb(excluded) - 'id'
+    RETURNING xmax = 0 AS is_added
+  )
+  SELECT outcome, row_count::integer AS "rowCount" FROM (VALUES
+    ('added', (SELECT count(*) FROM saved WHERE is_added)),
+    ('updated', (SELECT count(*) FROM saved WHERE NOT is_added)),
+    ('unchanged', (SELECT count(*) FROM incoming) - (SELECT count(*) FROM saved)),
+    ('merged', (SELECT count(*) FROM staged_places) - (SELECT count(*) FROM incoming))
+  ) AS counts (outcome, row_count)`;
+
+const HIDE_DROPPED_PLACES_SQL = `
+  UPDATE place_records record SET is_hidden = true
+  WHERE NOT is_hidden
+    AND (source, area_key) IN (SELECT DISTINCT source, area_key FROM staged_places)
+    AND NOT EXISTS (
+      SELECT FROM staged_places staged
+      WHERE (staged.source, staged.area_key, staged.source_id) = (record.source, record.area_key, record.source_id)
+    )`;
+
+function toStagedRow(record: PlaceRecord) {
+  const searchNames = [record.name, ...record.alternativeNames].map(
+    normalizeText,
+  );
+  return {
+    source: record.source,
+    area_key: record.areaKey,
+    source_id: record.sourceId,
+    name: record.name,
+    search_names: [...new Set(searchNames)],
+    place_type: record.placeType,
+    country_code: record.countryCode,
+    state_code: record.stateCode,
+    postal_code: record.postalCode,
+    importance: record.importance,
+    shape: record.geometry,
+  };
+}
+
+/** Copies `records` into the temporary table `staged_places`, which `saveStagedPlaces` consumes. */
+export async function stagePlaces(
+  client: PoolClient,
+  records: AsyncIterable<PlaceRecord> | Iterable<PlaceRecord>,
+): Promise<void> {
+  await client.query(
+    `CREATE TEMPORARY TABLE staged_places (${STAGED_COLUMNS})`,
+  );
+  for await (const batch of readBatches(records)) {
+    await client.query(
+      `INSERT INTO staged_places SELECT * FROM json_to_recordset($1) AS staged (${STAGED_COLUMNS})`,
+      [JSON.stringify(batch.map(toStagedRow))],
+    );
+  }
+  await client.query('ANALYZE staged_places');
+}
+
+/** Upserts the staged records, and hides the other records of their sources and areas. */
+export async function saveStagedPlaces(
+  client: PoolClient,
+): Promise<SavedRowCount[]> {
+  // Each import rebuilds the index from every record, so it must wait for a concurrent import to commit.
+  await client.query('LOCK TABLE place_records IN EXCLUSIVE MODE');
+  const hidden = await client.query(HIDE_DROPPED_PLACES_SQL);
+  const saved = await client.query<SavedRowCount>(SAVE_STAGED_PLACES_SQL);
+  await client.query('DROP TABLE staged_places');
+  return [...saved.rows, {outcome: 'hidden', rowCount: hidden.rowCount ?? 0}];
+}
+
+/** Rebuilds the search index. The views that requests read are refreshed without blocking them. */
+export async function refreshSearchIndex(client: PoolClient): Promise<void> {
+  reportStep('Building the search index');
+  await client.query(`
+    ANALYZE place_records, state_records;
+    REFRESH MATERIALIZED VIEW states;
+    ANALYZE states;
+    REFRESH MATERIALIZED VIEW localities;
+    ANALYZE localities;
+    REFRESH MATERIALIZED VIEW CONCURRENTLY places;
+    ANALYZE places;
+    REFRESH MATERIALIZED VIEW CONCURRENTLY place_terms;
+    REFRESH MATERIALIZED VIEW CONCURRENTLY place_words;
+    ANALYZE place_terms, place_words`);
+}

@@ -1,0 +1,80 @@
+import {basename} from 'node:path';
+
+import {ImportError} from '../ImportError.js';
+import {readHeaderCandidates} from '../tables/csvHeader.js';
+import {readCsvRecords} from '../tables/readCsvRows.js';
+import {
+  GEONAMES_FORMATS,
+  type GeonamesFormat,
+  type GeonamesRow,
+} from './geonamesRows.js';
+
+function matchesFormat(values: string[], format: GeonamesFormat): boolean {
+  return (
+    values.length >= format.fieldCount &&
+    values.slice(format.fieldCount).every(value => value === '') &&
+    format.firstFieldPattern.test(values[0] ?? '')
+  );
+}
+
+async function findFirstRow(filePath: string) {
+  for await (const candidate of readHeaderCandidates(filePath)) {
+    const format = GEONAMES_FORMATS.find(known =>
+      matchesFormat(candidate.columns, known),
+    );
+    if (format) {
+      return {...candidate, format};
+    }
+  }
+  throw new ImportError(
+    `${filePath} is not a GeoNames file: expected rows of 19 fields (cities), 12 (postal codes) or 4 (admin1 codes)`,
+  );
+}
+
+function parseRow(
+  values: string[],
+  format: GeonamesFormat,
+  supportedCountries: string[],
+): GeonamesRow {
+  if (
+    !matchesFormat(values, format) ||
+    values.some(value => value.includes('\0'))
+  ) {
+    return {skipReason: `not a row of ${format.fieldCount} GeoNames fields`};
+  }
+  const countryCode = format.getCountryCode(values)?.toUpperCase() ?? '';
+  return supportedCountries.includes(countryCode)
+    ? format.parseRow(
+        values.map(value => value.normalize().trim()),
+        countryCode,
+      )
+    : {
+        skipReason: `outside SUPPORTED_COUNTRIES (${supportedCountries.join()})`,
+      };
+}
+
+export async function* readGeonamesFile(
+  filePath: string,
+  supportedCountries: string[],
+): AsyncGenerator<GeonamesRow & {location: string}> {
+  const firstRow = await findFirstRow(filePath);
+  const {format} = firstRow;
+  let lastRecord = {values: firstRow.columns, lineNumber: firstRow.lineNumber};
+  for await (const record of readCsvRecords(filePath, firstRow.delimiter)) {
+    if (
+      record.lineNumber >= firstRow.lineNumber &&
+      record.values.some(Boolean)
+    ) {
+      lastRecord = record;
+      yield {
+        ...parseRow(record.values, format, supportedCountries),
+        location: `${basename(filePath)} line ${record.lineNumber}`,
+      };
+    }
+  }
+  if (lastRecord.values.length < format.fieldCount) {
+    throw new ImportError(
+      `${filePath} is truncated: its last row, line ${lastRecord.lineNumber}, has ${lastRecord.values.length} of ${format.fieldCount} fields`,
+    );
+  }
+}
