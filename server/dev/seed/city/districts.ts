@@ -1,0 +1,212 @@
+import {
+  interpolatePoint,
+  type Point,
+  type Quadrilateral,
+  type Segment,
+} from '../geometry.js';
+import {hoddle, victoria} from './frames.js';
+
+/** Streets are evenly spaced from edge to edge. `-` is an edge whose street is defined elsewhere. */
+type District = {
+  /** South-west, south-east, north-east, north-west. */
+  corners: Quadrilateral;
+  westToEast: string;
+  southToNorth: string;
+};
+
+const DISTRICTS: Record<string, District> = {
+  hoddleGrid: {
+    corners: [
+      hoddle(-1155, 0),
+      hoddle(693, 0),
+      hoddle(693, 924),
+      hoddle(-1155, 924),
+    ],
+    westToEast:
+      'Spencer, King, William, Queen, Elizabeth, Swanston, Russell, Exhibition, Spring',
+    southToNorth:
+      'Flinders, Flinders Lane, Collins, Little Collins, Bourke, Little Bourke, Lonsdale, Little Lonsdale, La Trobe',
+  },
+  cityNorth: {
+    corners: [
+      hoddle(-693, 924),
+      hoddle(462, 924),
+      victoria(-260, 0),
+      victoria(-1562, 0),
+    ],
+    westToEast: 'William, Queen, Elizabeth, Swanston, Russell, Exhibition',
+    southToNorth: '-, -',
+  },
+  docklands: {
+    corners: [
+      hoddle(-1848, 0),
+      hoddle(-1386, 0),
+      hoddle(-1386, 924),
+      hoddle(-1848, 924),
+    ],
+    westToEast: 'Harbour Esplanade, Navigation Drive, Village, Wurundjeri Way',
+    southToNorth: 'Flinders, Collins, Bourke, Stadium Drive, La Trobe',
+  },
+  westMelbourne: {
+    corners: [
+      hoddle(-1386, 924),
+      hoddle(-924, 924),
+      victoria(-1823, 0),
+      victoria(-2343, 0),
+    ],
+    westToEast: 'Adderley, Spencer, King',
+    southToNorth:
+      '-, Jeffcott, Batman, Dudley, Rosslyn, Stanley, Roden, Hawke, -',
+  },
+  northMelbourne: {
+    corners: [
+      victoria(-2343, 0),
+      victoria(-1041, 0),
+      victoria(-1041, 1150),
+      victoria(-2343, 1150),
+    ],
+    westToEast:
+      'Abbotsford, Curzon, Errol, Leveson, Chetwynd, Howard, Capel, Peel, Berkeley, Barry, -',
+    southToNorth: '-, Queensberry, Pelham, Grattan, Haines, Story',
+  },
+  carlton: {
+    corners: [
+      victoria(-1041, 0),
+      victoria(-260, 0),
+      victoria(-260, 1150),
+      victoria(-1041, 1150),
+    ],
+    westToEast:
+      'Leicester, Bouverie, Swanston, Cardigan, Lygon, Drummond, Rathdowne',
+    southToNorth: '-, Queensberry, Pelham, Grattan, Faraday, Elgin',
+  },
+  carltonEast: {
+    corners: [
+      victoria(-260, 720),
+      victoria(190, 720),
+      victoria(190, 1150),
+      victoria(-260, 1150),
+    ],
+    westToEast: '-, Canning, Station, -',
+    southToNorth: 'Carlton, Barkly, Murchison, Elgin',
+  },
+  fitzroy: {
+    corners: [
+      victoria(190, 0),
+      victoria(1770, 0),
+      victoria(1770, 1150),
+      victoria(190, 1150),
+    ],
+    westToEast:
+      'Nicholson, Fitzroy, Brunswick, Napier, Gore, Smith, Oxford, Wellington, Rokeby, Islington, Hoddle',
+    southToNorth: '-, Gertrude, Webb, Hanover, Moor, Johnston',
+  },
+  eastMelbourne: {
+    corners: [
+      victoria(1130, -819),
+      victoria(1770, -819),
+      victoria(1770, 0),
+      victoria(1130, 0),
+    ],
+    westToEast: 'Clarendon, Powlett, Simpson, Hoddle',
+    southToNorth: '-, George, Hotham, Gipps, -, -',
+  },
+  richmond: {
+    corners: [
+      victoria(1770, -1680),
+      victoria(3100, -1680),
+      victoria(3100, 0),
+      victoria(1770, 0),
+    ],
+    westToEast: '-, Rotherwood, Lennox, Waltham, Church, Mary, Coppin, Burnley',
+    southToNorth:
+      'Swan, Tanner, Rowena Parade, Goodwood, Bridge Road, Highett, Egan, York, -',
+  },
+  southbank: {
+    corners: [
+      hoddle(-739, -1950),
+      [425, -1700],
+      [255, -725],
+      hoddle(-739, -780),
+    ],
+    westToEast: '-, Moore, Sturt, Dodds, Wells, -',
+    southToNorth:
+      'Albert Road, Raglan, Park, Bank, Dorcas, Coventry, Miles, Grant',
+  },
+  southMelbourne: {
+    corners: [
+      hoddle(-2195, -1950),
+      hoddle(-739, -1950),
+      hoddle(-739, -780),
+      hoddle(-2195, -780),
+    ],
+    westToEast:
+      'Pickles, Nelson Road, Montague, Ferrars, Cecil, Clarendon, Moray, Eastern Road',
+    southToNorth:
+      'Albert Road, Raglan, Park, Bank, Dorcas, Coventry, York, Market',
+  },
+  southWharf: {
+    corners: [
+      hoddle(-2195, -780),
+      hoddle(-1155, -780),
+      hoddle(-1155, -340),
+      hoddle(-2195, -340),
+    ],
+    westToEast: 'Boundary, Johnson, Montague, Ferrars, Cecil, Clarendon',
+    southToNorth: '-, Gladstone, Munro, Normanby Road',
+  },
+  southYarra: {
+    corners: [
+      [760, -2450],
+      [1640, -2450],
+      [1712, -1885],
+      [425, -1700],
+    ],
+    westToEast: 'St Kilda Road, Millswyn, Hope, Leopold, Marne, Walsh, -',
+    southToNorth: 'Commercial Road, Pasley, Toorak Road, -',
+  },
+  albertPark: {
+    corners: [
+      hoddle(-2195, -2550),
+      hoddle(-1363, -2550),
+      hoddle(-1363, -1950),
+      hoddle(-2195, -1950),
+    ],
+    westToEast: 'Foote, Victoria Avenue, Montague, Ferrars, Canterbury Road',
+    southToNorth: 'Danks, Page, Richardson, Kerferd Road, -',
+  },
+};
+
+const STREET_SUFFIX_PATTERN = / (Avenue|Drive|Esplanade|Lane|Parade|Road|Way)$/;
+
+function spaceStreets(nameList: string, startEdge: Segment, endEdge: Segment) {
+  const names = nameList.split(', ');
+  return names.flatMap(
+    (name, index): Array<[name: string, points: Point[]]> => {
+      const fraction = index / (names.length - 1);
+      const points = [startEdge, endEdge].map(edge =>
+        interpolatePoint(...edge, fraction),
+      );
+      const fullName = STREET_SUFFIX_PATTERN.test(name)
+        ? name
+        : `${name} Street`;
+      return name === '-' ? [] : [[fullName, points]];
+    },
+  );
+}
+
+export const DISTRICT_STREETS = Object.values(DISTRICTS).flatMap(district => {
+  const [southWest, southEast, northEast, northWest] = district.corners;
+  return [
+    ...spaceStreets(
+      district.westToEast,
+      [southWest, southEast],
+      [northWest, northEast],
+    ),
+    ...spaceStreets(
+      district.southToNorth,
+      [southWest, northWest],
+      [southEast, northEast],
+    ),
+  ];
+});
