@@ -1,0 +1,38 @@
+import type {components} from '@/generated/api';
+
+type Schemas = components['schemas'];
+
+export type AccessType = Schemas['AccessType'];
+export type AddRestroomRequest = Schemas['AddRestroomRequest'];
+export type Answer = Schemas['Answer'];
+export type Attribute = Schemas['Attribute'];
+export type AttributeTally = Schemas['AttributeTally'];
+export type ClosedReportReason = Schemas['ClosedReportReason'];
+export type ClosedReportRequest = Schemas['ClosedReportRequest'];
+export type ConfirmationRequest = Schemas['ConfirmationRequest'];
+export type Coordinates = Schemas['Coordinates'];
+export type DataSource = Schemas['DataSource'];
+export type Entitlement = Schemas['Entitlement'];
+export type EntitlementRequest = Schemas['EntitlementRequest'];
+export type Hours = Schemas['Hours'];
+export type HoursRange = Schemas['HoursRange'];
+export type HoursRequest = Schemas['HoursRequest'];
+export type KeyScheme = Schemas['KeyScheme'];
+export type ListedAttributes = Schemas['ListedAttributes'];
+export type Maneuver = Schemas['Maneuver'];
+export type Place = Schemas['Place'];
+export type PlaceType = Schemas['PlaceType'];
+export type Plan = Schemas['Plan'];
+export type Problem = Schemas['Problem'];
+export type ProblemCode = Schemas['ProblemCode'];
+export type Region = Schemas['Region'];
+export type Restroom = Schemas['Restroom'];
+export type RoomType = Schemas['RoomType'];
+export type Route = Schemas['Route'];
+export type RouteRequest = Schemas['RouteRequest'];
+export type RouteStep = Schemas['RouteStep'];
+export type RouteVariant = Schemas['RouteVariant'];
+export type Store = Schemas['Store'];
+export type TileCoordinate = Schemas['TileCoordinate'];
+export type TileStyle = Schemas['TileStyle'];
+export type TravelMode = Schemas['TravelMode'];
