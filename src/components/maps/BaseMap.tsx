@@ -1,0 +1,44 @@
+import {useAtomValue} from 'jotai';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
+
+import {isOnlineAtom} from '@/atoms/connectivity';
+import {isSocialDiscretionAtom} from '@/atoms/discretion';
+import {savedTileSetsAtom} from '@/atoms/offlineRegions';
+import {useServices} from '@/services/ServicesContext';
+import type {MapViewProps} from '@/services/nativeViews';
+import {useTheme} from '@/theme/useTheme';
+
+type BaseMapProps = Omit<
+  MapViewProps,
+  'accessibilityLabel' | 'isAnimationEnabled' | 'mapStyle' | 'savedTileSets'
+>;
+
+/** Fills its parent with the map, in the style and with the tiles that the app's state calls for. */
+export function BaseMap(props: BaseMapProps) {
+  const {t} = useTranslation();
+  const {map} = useServices();
+  const {colorScheme} = useTheme();
+  const isSocialDiscretion = useAtomValue(isSocialDiscretionAtom);
+  const isOnline = useAtomValue(isOnlineAtom);
+  const savedTileSets = useAtomValue(savedTileSetsAtom);
+  const isMotionReduced = useReducedMotion();
+  return (
+    <View className="absolute inset-0">
+      <map.View
+        accessibilityLabel={t('map')}
+        isAnimationEnabled={!isMotionReduced}
+        mapStyle={
+          isSocialDiscretion && colorScheme === 'light'
+            ? 'neutral'
+            : colorScheme
+        }
+        savedTileSets={
+          !isOnline && savedTileSets.length > 0 ? savedTileSets : undefined
+        }
+        {...props}
+      />
+    </View>
+  );
+}

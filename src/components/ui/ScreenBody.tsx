@@ -1,0 +1,14 @@
+import type {ReactNode} from 'react';
+import {ScrollView} from 'react-native';
+
+export function ScreenBody({children}: {children: ReactNode}) {
+  return (
+    <ScrollView
+      className="flex-1"
+      contentContainerClassName="grow px-5 pb-5"
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled">
+      {children}
+    </ScrollView>
+  );
+}

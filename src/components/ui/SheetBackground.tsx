@@ -1,0 +1,8 @@
+import {View} from 'react-native';
+
+/** Replaces the library's background, which screen readers announce in English. */
+export function SheetBackground() {
+  return (
+    <View className="pointer-events-none absolute inset-0 rounded-t-sheet bg-surface" />
+  );
+}

@@ -1,0 +1,7 @@
+import {useAtomValue} from 'jotai';
+
+import {formattersAtom} from '@/atoms/localization';
+
+export function useFormatters() {
+  return useAtomValue(formattersAtom);
+}
