@@ -1,0 +1,1 @@
+export {EditNeedsScreen} from './EditNeedsScreen';

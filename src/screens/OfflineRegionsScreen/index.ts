@@ -1,0 +1,1 @@
+export {OfflineRegionsScreen} from './OfflineRegionsScreen';

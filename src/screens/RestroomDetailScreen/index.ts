@@ -1,0 +1,1 @@
+export {RestroomDetailScreen} from './RestroomDetailScreen';

@@ -1,0 +1,1 @@
+export {SelectRegionScreen} from './SelectRegionScreen';

@@ -1,0 +1,1 @@
+export {SetupKeyScreen} from './SetupKeyScreen';

@@ -1,0 +1,1 @@
+export {SetupNeedsScreen} from './SetupNeedsScreen';

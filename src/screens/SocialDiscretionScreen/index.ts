@@ -1,0 +1,1 @@
+export {SocialDiscretionScreen} from './SocialDiscretionScreen';

@@ -1,0 +1,129 @@
+import {useEffect, useEffectEvent, useImperativeHandle, useState} from 'react';
+import {Pressable, View} from 'react-native';
+
+import type {Coordinates} from '@/models/apiTypes';
+import type {Camera, Viewport} from '@/models/geometry';
+import type {
+  MapComponents,
+  MapMarkerProps,
+  MapPolylineProps,
+  MapViewProps,
+} from '@/services/nativeViews';
+
+const SCREEN_WIDTH_PT = 390;
+const SCREEN_HEIGHT_PT = 844;
+
+export function createViewport({center, zoom}: Camera): Viewport {
+  const degreesPerPoint = 360 / (256 * 2 ** zoom);
+  const halfWidth = (SCREEN_WIDTH_PT / 2) * degreesPerPoint;
+  const halfHeight =
+    (SCREEN_HEIGHT_PT / 2) *
+    degreesPerPoint *
+    Math.cos((center.lat * Math.PI) / 180);
+  return {
+    center,
+    zoom,
+    bounds: [
+      center.lng - halfWidth,
+      center.lat - halfHeight,
+      center.lng + halfWidth,
+      center.lat + halfHeight,
+    ],
+  };
+}
+
+interface MountedMap {
+  props: MapViewProps;
+  camera: Camera;
+  setCamera: (camera: Camera) => void;
+}
+
+/** Renders markers as labeled elements, and lets a test act on the topmost map. */
+export class FakeMap implements MapComponents {
+  /** The accessibility label of a marker, once for each time it rendered. */
+  readonly markerRenders: string[] = [];
+  readonly polylines = new Set<MapPolylineProps>();
+  private readonly mountedMaps = new Set<() => MountedMap>();
+
+  get topmost(): MountedMap {
+    const getMap = [...this.mountedMaps].at(-1);
+    if (!getMap) {
+      throw new Error('no map is mounted');
+    }
+    return getMap();
+  }
+
+  panTo(center: Coordinates, zoom = this.topmost.camera.zoom): void {
+    this.topmost.props.onUserPan?.();
+    this.topmost.setCamera({center, zoom});
+  }
+
+  readonly View = (props: MapViewProps) => (
+    <FakeMapView props={props} mountedMaps={this.mountedMaps} />
+  );
+
+  readonly Marker = ({
+    accessibilityLabel,
+    onPress,
+    children,
+  }: MapMarkerProps) => {
+    this.markerRenders.push(accessibilityLabel);
+    return (
+      <Pressable
+        accessibilityLabel={accessibilityLabel}
+        accessibilityRole={onPress ? 'button' : 'image'}
+        testID="map-marker"
+        onPress={onPress}>
+        {children}
+      </Pressable>
+    );
+  };
+
+  readonly Polyline = (props: MapPolylineProps) => (
+    <FakePolyline props={props} polylines={this.polylines} />
+  );
+}
+
+function FakeMapView({
+  props,
+  mountedMaps,
+}: {
+  props: MapViewProps;
+  mountedMaps: Set<() => MountedMap>;
+}) {
+  const {ref, accessibilityLabel, initialCamera, children} = props;
+  const [camera, setCamera] = useState(initialCamera);
+  useImperativeHandle(ref, () => ({
+    moveCamera: ({center, zoom}) =>
+      setCamera(previous => ({center, zoom: zoom ?? previous.zoom})),
+    fitCoordinates: ([center]) =>
+      setCamera(previous => ({...previous, center: center ?? previous.center})),
+  }));
+
+  const getMap = useEffectEvent(() => ({props, camera, setCamera}));
+  useEffect(
+    () => getMap().props.onViewportChange?.(createViewport(camera)),
+    [camera],
+  );
+  useEffect(() => {
+    const getMountedMap = () => getMap();
+    mountedMaps.add(getMountedMap);
+    return () => void mountedMaps.delete(getMountedMap);
+  }, [mountedMaps]);
+
+  return <View accessibilityLabel={accessibilityLabel}>{children}</View>;
+}
+
+function FakePolyline({
+  props,
+  polylines,
+}: {
+  props: MapPolylineProps;
+  polylines: Set<MapPolylineProps>;
+}) {
+  useEffect(() => {
+    polylines.add(props);
+    return () => void polylines.delete(props);
+  }, [polylines, props]);
+  return <View testID="map-polyline" />;
+}

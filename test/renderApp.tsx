@@ -1,0 +1,34 @@
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+
+import {App} from '../App';
+import {
+  type TestOptions,
+  type TestServices,
+  createTestServices,
+} from './createTestServices';
+
+/** Calling this again with the same `services` after `screen.unmount()` is a restart. */
+export async function launchApp(services: TestServices): Promise<void> {
+  render(
+    <SafeAreaProvider>
+      <App services={services} />
+    </SafeAreaProvider>,
+  );
+  await act(() => Promise.resolve());
+}
+
+/** Renders the phone's whole component tree on fakes, and returns them. */
+export async function renderApp(options?: TestOptions): Promise<TestServices> {
+  const services = createTestServices(options);
+  await launchApp(services);
+  return services;
+}
+
+export async function pressControl(
+  name: string | RegExp,
+  role = 'button',
+): Promise<void> {
+  const control = await screen.findByRole(role, {name});
+  await act(async () => fireEvent.press(control));
+}
