@@ -122,7 +122,7 @@ BEGIN
         restroom.access_type AS "accessType",
         restroom.has_fee AS "hasFee",
         coalesce(restroom.edited_hours, restroom.hours) AS "hours",
-        restroom.hours_note AS "hoursNote",
+        CASE WHEN restroom.edited_hours IS NULL THEN restroom.hours_note END AS "hoursNote",
         restroom.entrance_instructions AS "entranceInstructions",
         restroom.listed_attributes AS "listedAttributes",
         restroom.tallies AS "tallies",

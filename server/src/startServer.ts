@@ -1,6 +1,5 @@
 import {once} from 'node:events';
 import {createServer, type Server} from 'node:http';
-import {isIPv6} from 'node:net';
 
 import type {PoolConfig} from 'pg';
 import {type Logger, pino} from 'pino';
@@ -9,6 +8,7 @@ import {createApp} from './createApp.js';
 import {assertMigrated} from './database/migrations.js';
 import {createPool} from './database/pool.js';
 import type {ReceiptVerifiers} from './entitlements/ReceiptVerifier.js';
+import {getServerUrl} from './http/getServerUrl.js';
 import {createRoutingEngine} from './routing/routingEngine.js';
 import {runCommand} from './runCommand.js';
 import type {Settings} from './settings.js';
@@ -89,13 +89,4 @@ async function closeHttpServer(server: Server): Promise<void> {
   );
   await once(server.close(), 'close');
   clearTimeout(timer);
-}
-
-function getServerUrl(server: Server): string {
-  const socketAddress = server.address();
-  if (socketAddress === null || typeof socketAddress === 'string') {
-    throw new Error('The server is not listening on a TCP port');
-  }
-  const {address, port} = socketAddress;
-  return `http://${isIPv6(address) ? `[${address}]` : address}:${port}`;
 }
