@@ -1,0 +1,43 @@
+import {atom} from 'jotai';
+
+import {ApiProblemError, isTemporaryFailure} from '@/api/errors';
+
+/** With its retries, a request to a hanging server takes over 30 s to fail. */
+const SLOW_REQUEST_MS = 5_000;
+
+/** Whether the backend answers. */
+export const isOnlineAtom = atom(true);
+
+/**
+ * Counts slow and failed requests. Each causes a health check, which decides
+ * `isOnlineAtom`, because one failing endpoint does not make the app offline.
+ */
+export const suspectRequestCountAtom = atom(0);
+
+export const recordRequestAtom = atom(
+  null,
+  (_get, set, response: Promise<unknown>) => {
+    const countSuspectRequest = () =>
+      set(suspectRequestCountAtom, count => count + 1);
+    const slowRequestTimeout = setTimeout(countSuspectRequest, SLOW_REQUEST_MS);
+    response
+      .finally(() => clearTimeout(slowRequestTimeout))
+      .then(
+        () => set(isOnlineAtom, true),
+        (error: unknown) => {
+          if (isTemporaryFailure(error)) {
+            countSuspectRequest();
+          } else if (error instanceof ApiProblemError) {
+            set(isOnlineAtom, true);
+          }
+        },
+      );
+  },
+);
+
+export const retryRequestCountAtom = atom(0);
+
+/** Retries the backend and the contribution queue without waiting for their backoff. */
+export const requestRetryAtom = atom(null, (_get, set) =>
+  set(retryRequestCountAtom, count => count + 1),
+);

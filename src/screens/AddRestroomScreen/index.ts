@@ -1,0 +1,1 @@
+export {AddRestroomScreen} from './AddRestroomScreen';

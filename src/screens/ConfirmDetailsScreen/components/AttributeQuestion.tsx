@@ -1,0 +1,49 @@
+import {type Control, useController} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {FieldLabel} from '@/components/form/FieldLabel';
+import {OptionButton} from '@/components/form/OptionButton';
+import type {Attribute} from '@/models/apiTypes';
+import {ANSWERS, type AttributeAnswers} from '@/models/contributions';
+import {joinForSpeech} from '@/utils/joinText';
+
+interface AttributeQuestionProps {
+  attribute: Attribute;
+  control: Control<AttributeAnswers>;
+}
+
+export function AttributeQuestion({
+  attribute,
+  control,
+}: AttributeQuestionProps) {
+  const {t} = useTranslation(['contributions', 'restroom']);
+  const {field} = useController({control, name: attribute});
+  const question = t(`confirm.question.${attribute}`);
+  return (
+    <View>
+      <FieldLabel
+        description={t(`restroom:attribute.${attribute}.definition`)}
+        label={question}
+      />
+      <View
+        accessibilityLabel={question}
+        accessibilityRole="radiogroup"
+        className="flex-row flex-wrap gap-2">
+        {ANSWERS.map(answer => (
+          <OptionButton
+            key={answer}
+            accessibilityLabel={joinForSpeech([
+              t(`confirm.answer.${answer}`),
+              question,
+            ])}
+            className="min-w-[31%]"
+            isSelected={field.value === answer}
+            label={t(`confirm.answer.${answer}`)}
+            onSelect={() => field.onChange(answer)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,1 @@
+export {ContributionQueueScreen} from './ContributionQueueScreen';

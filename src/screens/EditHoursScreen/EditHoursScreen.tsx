@@ -1,0 +1,87 @@
+import {useAtomValue} from 'jotai';
+import Clock from 'lucide-react-native/icons/clock';
+import Lock from 'lucide-react-native/icons/lock';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {isSubscriberAtom} from '@/atoms/subscription';
+import {OptionButton} from '@/components/form/OptionButton';
+import {SubmitFooter} from '@/components/form/SubmitFooter';
+import {EmptyState} from '@/components/ui/EmptyState';
+import {Notice} from '@/components/ui/Notice';
+import {Screen} from '@/components/ui/Screen';
+import {ScreenBody} from '@/components/ui/ScreenBody';
+import {ScreenHeader} from '@/components/ui/ScreenHeader';
+import {Text} from '@/components/ui/Text';
+import {DiscardFormSheet} from '@/modals/DiscardFormSheet';
+import type {ScreenProps} from '@/navigation/types';
+
+import {RestroomTimeZone} from './components/RestroomTimeZone';
+import {WeekEditor} from './components/WeekEditor';
+import {useHoursForm} from './useHoursForm';
+
+export function EditHoursScreen({route}: ScreenProps<'EditHours'>) {
+  const {t} = useTranslation('hours');
+  const {restroom} = route.params;
+  const isSubscriber = useAtomValue(isSubscriberAtom);
+  const {form, alwaysOpenField, scheduleField, errorMessage, submitHours} =
+    useHoursForm(restroom);
+  const isAlwaysOpen = alwaysOpenField.value;
+  return (
+    <Screen>
+      <ScreenHeader exitKind="close" title={t('title')} />
+      <ScreenBody>
+        <RestroomTimeZone restroom={restroom} />
+        {!isSubscriber && (
+          <Notice
+            className="mt-2.5"
+            icon={Lock}
+            message={t('lapsed')}
+            tone="warning"
+          />
+        )}
+        <View
+          accessibilityLabel={t('scheduleType')}
+          accessibilityRole="radiogroup"
+          className="mt-2.5 flex-row flex-wrap gap-2">
+          <OptionButton
+            className="min-w-[48%]"
+            isSelected={!isAlwaysOpen}
+            label={t('setHours')}
+            onSelect={() => alwaysOpenField.onChange(false)}
+          />
+          <OptionButton
+            className="min-w-[48%]"
+            isSelected={isAlwaysOpen}
+            label={t('allDay')}
+            onSelect={() => alwaysOpenField.onChange(true)}
+          />
+        </View>
+        {!isAlwaysOpen && restroom.hours?.hoursType !== 'weekly' && (
+          <Text className="mt-4" color="muted" variant="secondary">
+            {t('firstEditHint')}
+          </Text>
+        )}
+        {isAlwaysOpen ? (
+          <EmptyState
+            icon={Clock}
+            message={t('alwaysOpenMessage')}
+            title={t('alwaysOpenTitle')}
+          />
+        ) : (
+          <WeekEditor
+            schedule={scheduleField.value}
+            onChange={scheduleField.onChange}
+          />
+        )}
+      </ScreenBody>
+      <SubmitFooter
+        errorMessage={errorMessage}
+        label={t('submit')}
+        submission={form}
+        onSubmit={submitHours}
+      />
+      <DiscardFormSheet form={form} />
+    </Screen>
+  );
+}

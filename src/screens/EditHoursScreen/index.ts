@@ -1,0 +1,1 @@
+export {EditHoursScreen} from './EditHoursScreen';
