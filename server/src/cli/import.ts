@@ -9,6 +9,7 @@ import {formatImportCounts} from '../imports/importCounts.js';
 import {ImportError} from '../imports/ImportError.js';
 import {importOsmExtracts} from '../imports/osm/importOsmExtracts.js';
 import type {RegionImportResult} from '../imports/osm/importPreparedRegions.js';
+import {importGeonames} from '../imports/places/importGeonames.js';
 import {importOpenData} from '../imports/restrooms/openData.js';
 import {importToiletMap} from '../imports/restrooms/toiletMap.js';
 import {readSettings, type Settings} from '../settings.js';
@@ -99,6 +100,20 @@ program
           await importOpenData({...input, mappingPath: mapping, allowRemovals}),
         ),
       ),
+  );
+
+program
+  .command('geonames')
+  .description('search places from GeoNames')
+  .argument(
+    '<files...>',
+    'postal-code and city files, and admin1CodesASCII.txt',
+  )
+  .addOption(allowRemovalsOption)
+  .action((filePaths: string[], options: RemovalOptions) =>
+    runImport(filePaths, async input =>
+      formatImportCounts(await importGeonames({...input, ...options})),
+    ),
   );
 
 try {

@@ -6,6 +6,13 @@ import type {Coordinates} from '../apiTypes.js';
 // About 0.1 m. polylabel returns a corner of any polygon narrower than its precision.
 const PRECISION_DEGREES = 1e-6;
 
+function findPolygonCenter(rings: Position[][]) {
+  const planarRings = rings.map(ring =>
+    ring.map(([lng = 0, lat = 0]): [number, number] => [lng, lat]),
+  );
+  return polylabel(planarRings, PRECISION_DEGREES);
+}
+
 function getInteriorPosition(geometry: Geometry): Position | undefined {
   switch (geometry.type) {
     case 'Point':
@@ -13,10 +20,10 @@ function getInteriorPosition(geometry: Geometry): Position | undefined {
     case 'MultiPoint':
       return geometry.coordinates[0];
     case 'Polygon':
-      return polylabel(geometry.coordinates, PRECISION_DEGREES);
+      return findPolygonCenter(geometry.coordinates);
     case 'MultiPolygon':
       return geometry.coordinates
-        .map(polygon => polylabel(polygon, PRECISION_DEGREES))
+        .map(findPolygonCenter)
         .sort((first, second) => second.distance - first.distance)[0];
     default:
       return undefined;

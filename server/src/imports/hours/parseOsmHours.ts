@@ -1,3 +1,4 @@
+import {LRUCache} from 'lru-cache';
 import OpeningHours from 'opening_hours';
 
 import type {Hours} from '../../apiTypes.js';
@@ -13,6 +14,7 @@ import {
 const DAYLIGHT_PATTERN = /^(Mo-Su )?(sunrise-sunset|dawn-dusk)$/i;
 // Without a position, opening_hours substitutes fixed times for these events.
 const SOLAR_EVENT_PATTERN = /sunrise|sunset|dawn|dusk/i;
+const MAX_CACHED_VALUES = 10_000;
 
 /**
  * opening_hours works in the process time zone, so the reference week is built
@@ -72,8 +74,7 @@ function joinOvernightRanges(ranges: MinuteRange[]): MinuteRange[] {
     });
 }
 
-/** Parses an `opening_hours` value. Returns undefined unless every week is the same. */
-export function parseOsmHours(value: string): Hours | undefined {
+function evaluateHours(value: string): Hours | undefined {
   if (SOLAR_EVENT_PATTERN.test(value)) {
     return DAYLIGHT_PATTERN.test(value) ? DAYLIGHT_HOURS : undefined;
   }
@@ -83,4 +84,15 @@ export function parseOsmHours(value: string): Hours | undefined {
     // opening_hours throws on invalid syntax, and on holiday rules without a country.
     return undefined;
   }
+}
+
+// Evaluation is the slowest step of mapping a row, and chains repeat their values.
+const hoursCache = new LRUCache<string, {hours: Hours | undefined}>({
+  max: MAX_CACHED_VALUES,
+  memoMethod: value => ({hours: evaluateHours(value)}),
+});
+
+/** Parses an `opening_hours` value. Returns undefined unless every week is the same. */
+export function parseOsmHours(value: string): Hours | undefined {
+  return hoursCache.memo(value).hours;
 }

@@ -6,7 +6,15 @@ const MAX_DROPPED_FRACTION = 0.05;
 // Below this count the fraction says nothing about a small file's completeness.
 const ALWAYS_ALLOWED_DROPPED_COUNT = 10;
 
-export type Coverage = {sourceId: string; areas: string[]};
+type Coverage = {sourceId: string; areas: string[]};
+
+/** How many of an area's rows a refresh may lack before it counts as truncated. */
+export function getMaxDroppedCount(listedCount: number): number {
+  return Math.max(
+    ALWAYS_ALLOWED_DROPPED_COUNT,
+    listedCount * MAX_DROPPED_FRACTION,
+  );
+}
 
 export async function findStagedAreas(client: PoolClient): Promise<string[]> {
   const {rows} = await client.query<{area: string}>(
@@ -35,11 +43,7 @@ export async function assertNotTruncated(
     [sourceId, areas],
   );
   const {listedCount = 0, droppedCount = 0, lastRowId = null} = rows[0] ?? {};
-  const maxDroppedCount = Math.max(
-    ALWAYS_ALLOWED_DROPPED_COUNT,
-    listedCount * MAX_DROPPED_FRACTION,
-  );
-  if (lastRowId === null && droppedCount <= maxDroppedCount) {
+  if (lastRowId === null && droppedCount <= getMaxDroppedCount(listedCount)) {
     return;
   }
   const detail =
@@ -47,6 +51,20 @@ export async function assertNotTruncated(
   throw new ImportError(
     `The input looks truncated: it lacks ${droppedCount} of the previous import's ${listedCount} rows${detail}. ` +
       'Download it again, or pass --allow-removals if the publisher removed those rows.',
+  );
+}
+
+/** For sources whose rows name their own area: a row that changes area leaves its former one. */
+export async function removeMovedListings(
+  client: PoolClient,
+  sourceId: string,
+): Promise<void> {
+  await client.query(
+    `DELETE FROM source_listings AS listing
+     USING staged_rows AS staged
+     WHERE listing.source_id = $1 AND listing.external_id = staged.external_id
+       AND listing.area <> staged.area AND staged.status <> 'invalid'`,
+    [sourceId],
   );
 }
 
@@ -58,15 +76,11 @@ export async function replaceListings(
   await client.query(
     'CREATE TEMPORARY TABLE removed_listings (external_id text)',
   );
-  // An invalid row keeps its listing, since its own area may be misread.
   await client.query(
     `WITH removed AS (
        DELETE FROM source_listings AS listing
-       WHERE source_id = $1 AND area = ANY ($2) AND NOT EXISTS (
-         SELECT FROM staged_rows AS staged
-         WHERE staged.external_id = listing.external_id
-           AND (staged.area = listing.area OR staged.status = 'invalid')
-       )
+       WHERE source_id = $1 AND area = ANY ($2)
+         AND NOT EXISTS (SELECT FROM staged_rows WHERE external_id = listing.external_id)
        RETURNING external_id
      )
      INSERT INTO removed_listings SELECT external_id FROM removed`,
@@ -78,7 +92,6 @@ export async function replaceListings(
        UPDATE source_records AS record SET status = 'dropped'
        WHERE source_id = $1
          AND external_id IN (SELECT external_id FROM removed_listings)
-         AND NOT EXISTS (SELECT FROM staged_rows WHERE external_id = record.external_id)
          AND NOT EXISTS (SELECT FROM source_listings WHERE source_id = $1 AND external_id = record.external_id)
        RETURNING restroom_id
      ), queued AS (

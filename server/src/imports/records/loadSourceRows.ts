@@ -17,6 +17,7 @@ import {insertNewRecords} from './insertNewRecords.js';
 import {
   assertNotTruncated,
   findStagedAreas,
+  removeMovedListings,
   replaceListings,
 } from './listings.js';
 import {stageRows, type StagingInput} from './stageRows.js';
@@ -56,6 +57,19 @@ async function updateChangedRecords(client: PoolClient, sourceId: string) {
     [sourceId],
   );
   return rows;
+}
+
+/** Each restroom stores the names of its sources. */
+async function queueRenamedSource(
+  client: PoolClient,
+  source: ImportSource,
+): Promise<void> {
+  await client.query(
+    `INSERT INTO changed_restrooms (id)
+     SELECT restroom_id FROM source_records
+     WHERE source_id = $1 AND EXISTS (SELECT FROM sources WHERE id = $1 AND name <> $2)`,
+    [source.id, source.name],
+  );
 }
 
 /** Works in geohash order, which puts the new restrooms of one cell on adjacent pages. */
@@ -98,10 +112,14 @@ export async function loadSourceRows(input: LoadInput): Promise<ImportCounts> {
   }
 
   reportStep('Merging restrooms');
-  await saveSource(client, source);
   await client.query(
     'CREATE TEMPORARY TABLE changed_restrooms (id uuid NOT NULL, geohash text COLLATE "C")',
   );
+  await queueRenamedSource(client, source);
+  await saveSource(client, source);
+  if (input.areas === undefined) {
+    await removeMovedListings(client, source.id);
+  }
   counts.hidden = await replaceListings(client, coverage);
   const outcomes = [
     ...(await updateChangedRecords(client, source.id)),
@@ -111,8 +129,8 @@ export async function loadSourceRows(input: LoadInput): Promise<ImportCounts> {
     counts[outcome] += rowCount;
   }
 
+  await refreshChangedRestrooms(client);
   if (counts.added + counts.updated + counts.merged + counts.hidden > 0) {
-    await refreshChangedRestrooms(client);
     await markSourceImported(client, source.id);
     // Stale statistics would give the next region in this transaction quadratic join plans.
     await client.query(

@@ -88,7 +88,7 @@ async function stageFile(
   }
 }
 
-/** Keeps the first valid row of each id. */
+/** Keeps one row per id: the first active one, or else the first closed one. */
 async function removeDuplicateRows(
   client: PoolClient,
   counts: ImportCounts,
@@ -96,7 +96,7 @@ async function removeDuplicateRows(
   const {rows} = await client.query<{location: string}>(`
     WITH ranked AS (
       SELECT row_index,
-        row_number() OVER (PARTITION BY external_id ORDER BY status = 'invalid', row_index) AS rank
+        row_number() OVER (PARTITION BY external_id ORDER BY status = 'invalid', status = 'closed', row_index) AS rank
       FROM staged_rows
     ), duplicates AS (
       DELETE FROM staged_rows
@@ -105,7 +105,7 @@ async function removeDuplicateRows(
     )
     SELECT location FROM duplicates WHERE status <> 'invalid' ORDER BY row_index`);
   for (const {location} of rows) {
-    recordSkippedRow(counts, 'duplicate of an earlier row', location);
+    recordSkippedRow(counts, 'same id as another row', location);
   }
 }
 

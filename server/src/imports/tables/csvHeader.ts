@@ -28,37 +28,52 @@ function parseColumns(line: string, delimiter: string): string[] {
 }
 
 /**
- * The header is the first line with every required column, and it determines
- * the delimiter. csv-parse's `delimiter_auto` throws on quoted fields (7.0.3).
+ * Yields each leading line split by each delimiter, for the caller to recognize.
+ * csv-parse's `delimiter_auto` throws on quoted fields (7.0.3).
  */
+export async function* readHeaderCandidates(
+  filePath: string,
+): AsyncGenerator<CsvHeader> {
+  for (const [index, line] of (await readLeadingLines(filePath)).entries()) {
+    for (const delimiter of DELIMITERS) {
+      yield {
+        columns: parseColumns(line, delimiter),
+        delimiter,
+        lineNumber: index + 1,
+      };
+    }
+  }
+}
+
+function countColumns({columns}: CsvHeader, name: string): number {
+  return columns.filter(column => column === normalizeColumnName(name)).length;
+}
+
+/** The header is the first line with every required column, and it determines the delimiter. */
 export async function findCsvHeader(
   filePath: string,
   requiredColumns: string[],
 ): Promise<CsvHeader> {
   let fewestMissingColumns = requiredColumns;
-  for (const [index, line] of (await readLeadingLines(filePath)).entries()) {
-    for (const delimiter of DELIMITERS) {
-      const columns = parseColumns(line, delimiter);
-      const countOccurrences = (name: string) =>
-        columns.filter(column => column === normalizeColumnName(name)).length;
-      const missingColumns = requiredColumns.filter(
-        name => countOccurrences(name) === 0,
-      );
-      if (missingColumns.length === 0) {
-        const repeatedColumn = requiredColumns.find(
-          name => countOccurrences(name) > 1,
-        );
-        if (repeatedColumn !== undefined) {
-          throw new ImportError(
-            `${filePath} has more than one column named ${repeatedColumn}`,
-          );
-        }
-        return {columns, delimiter, lineNumber: index + 1};
-      }
-      if (missingColumns.length < fewestMissingColumns.length) {
-        fewestMissingColumns = missingColumns;
-      }
+  for await (const header of readHeaderCandidates(filePath)) {
+    const missingColumns = requiredColumns.filter(
+      name => countColumns(header, name) === 0,
+    );
+    if (missingColumns.length < fewestMissingColumns.length) {
+      fewestMissingColumns = missingColumns;
     }
+    if (missingColumns.length > 0) {
+      continue;
+    }
+    const repeatedColumn = requiredColumns.find(
+      name => countColumns(header, name) > 1,
+    );
+    if (repeatedColumn !== undefined) {
+      throw new ImportError(
+        `${filePath} has more than one column named ${repeatedColumn}`,
+      );
+    }
+    return header;
   }
   throw new ImportError(
     `${filePath} has no CSV header with the required columns; missing: ${fewestMissingColumns.join(', ')}`,

@@ -14,7 +14,7 @@ const LINE_ENDING_PATTERN = /\r\n|\n|\r/g;
 
 type CsvRecord = {values: string[]; lineNumber: number};
 
-async function* readCsvRecords(
+export async function* readCsvRecords(
   filePath: string,
   delimiter: string,
 ): AsyncGenerator<CsvRecord> {

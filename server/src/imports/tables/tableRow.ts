@@ -12,20 +12,32 @@ export type TableRow = {
   parseError?: string;
 };
 
+/** Equates `Park Name`, `ParkName` and `park_name`, but not `_id` and `id`, which portals export side by side. */
 export function normalizeColumnName(column: string): string {
-  return column.trim().toLowerCase();
+  return column
+    .trim()
+    .toLowerCase()
+    .replaceAll(/(?!^)[\s_]/g, '');
 }
 
 /** Returns the trimmed text of a cell, or '' when the row lacks it. */
 export function getCell(row: TableRow, column: string): string {
   const value = row.cells.get(normalizeColumnName(column)) ?? '';
-  return value.replaceAll(/\r\n?/g, '\n').normalize().trim();
+  return value
+    .replaceAll(/\r\n?/g, '\n')
+    .replaceAll('\u00a0', ' ')
+    .normalize()
+    .trim();
 }
 
 /** Degrees have no thousands separator, so a comma is always a decimal mark. */
 function parseDegrees(text: string): number {
-  const normalizedText = text.trim().replace(',', '.').replace('−', '-');
-  return /^[-+]?\d+(\.\d+)?$/.test(normalizedText)
+  const normalizedText = text
+    .normalize('NFKC')
+    .trim()
+    .replace(',', '.')
+    .replace('−', '-');
+  return /^[-+]?\d+(\.\d+)?(e[-+]?\d+)?$/i.test(normalizedText)
     ? Number(normalizedText)
     : NaN;
 }
