@@ -36,9 +36,16 @@ module.exports = {
       setupFilesAfterEnv: ['<rootDir>/test/setup/setUpAppTests.ts'],
       moduleNameMapper: {
         '\\.css$': '<rootDir>/test/setup/emptyStylesheet.ts',
-        // The worklets plugin cannot process the package's CommonJS build.
+        // Metro loads the package's source, through its `react-native` field.
         '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
       },
+    },
+    {
+      ...sharedConfig,
+      displayName: 'contract',
+      testMatch: ['<rootDir>/test/contract/**/*.test.ts'],
+      globalSetup: '<rootDir>/scripts/jest/startContractServer.ts',
+      globalTeardown: '<rootDir>/scripts/jest/stopContractServer.ts',
     },
   ],
 };

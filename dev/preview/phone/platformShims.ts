@@ -1,0 +1,33 @@
+import {Dimensions, TextInput} from 'react-native';
+
+const DEFAULT_FONT_SIZE_PX = 16;
+const SETTINGS_VISIT_DURATION_MS = 100;
+
+/** BottomSheetTextInput calls this function, which react-native-web lacks. */
+export function defineCurrentlyFocusedInput(): void {
+  Object.assign(TextInput.State, {
+    currentlyFocusedInput: () => document.activeElement,
+  });
+}
+
+export function applyFontScale(fontScale: number): void {
+  // Only type is sized in rem, so this scales text and nothing else.
+  document.documentElement.style.fontSize = `${fontScale * DEFAULT_FONT_SIZE_PX}px`;
+  // react-native-web always reports 1, and has no setter in a browser.
+  Dimensions.get('window').fontScale = fontScale;
+}
+
+/** Sends AppState through `background` and back, as a visit to the phone's settings does. */
+export function simulateReturnFromSettings(): void {
+  const reportVisibility = () =>
+    document.dispatchEvent(new Event('visibilitychange'));
+  Object.defineProperty(document, 'visibilityState', {
+    value: 'hidden',
+    configurable: true,
+  });
+  reportVisibility();
+  window.setTimeout(() => {
+    Reflect.deleteProperty(document, 'visibilityState');
+    reportVisibility();
+  }, SETTINGS_VISIT_DURATION_MS);
+}

@@ -1,0 +1,3 @@
+export default async function stopContractServer(): Promise<void> {
+  await globalThis.contractServer?.stop();
+}
