@@ -1,0 +1,9 @@
+import * as v from 'valibot';
+
+import {createPersistedAtom} from './createPersistedAtom';
+
+export const isSpeechEnabledAtom = createPersistedAtom(
+  'isSpeechEnabled',
+  v.boolean(),
+  false,
+);

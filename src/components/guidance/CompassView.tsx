@@ -1,0 +1,102 @@
+import RouteOff from 'lucide-react-native/icons/route-off';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {useEntryBadges} from '@/components/restroom/useRestroomBadges';
+import {BadgeRow} from '@/components/ui/BadgeRow';
+import {Button} from '@/components/ui/Button';
+import {Notice} from '@/components/ui/Notice';
+import {Screen} from '@/components/ui/Screen';
+import {ScreenBody} from '@/components/ui/ScreenBody';
+import {ScreenFooter} from '@/components/ui/ScreenFooter';
+import {ScreenHeader} from '@/components/ui/ScreenHeader';
+import {Text} from '@/components/ui/Text';
+import {useRestroomName} from '@/hooks/useRestroomName';
+import {useRestroomSummary} from '@/hooks/useRestroomSummary';
+import type {CompassReason} from '@/models/guidancePhase';
+import {getDestination} from '@/models/trip';
+
+import {CompassDial} from './CompassDial';
+import {TravelModeRow} from './TravelModeRow';
+import {TripActions} from './TripActions';
+import {TripWarnings} from './TripWarnings';
+import type {TripProps} from './types';
+import {useGuidanceText} from './useGuidanceText';
+
+const REASON_ICONS = {
+  offline: WifiOff,
+  unavailable: RouteOff,
+  noRoute: RouteOff,
+  noStepFreeRoute: TriangleAlert,
+};
+
+/** Straight-line guidance, for when there is no route to show. */
+export function CompassView({
+  reason,
+  purpose,
+  trip,
+  controller,
+}: TripProps & {reason: CompassReason}) {
+  const {t} = useTranslation('guidance');
+  const destination = getDestination(trip);
+  const name = useRestroomName(destination);
+  const summary = useRestroomSummary(destination);
+  const badges = useEntryBadges(destination);
+  const {distance, direction} = useGuidanceText().describeStraightLine(trip);
+  const isOffline = reason === 'offline';
+  const canOtherModeHelp = isOffline
+    ? trip.answers.some(({mode}) => mode !== trip.mode)
+    : true;
+
+  return (
+    <Screen>
+      <ScreenHeader exitKind="close" title={t(`title.${purpose}`)} />
+      <ScreenBody>
+        <View className="gap-2">
+          <Notice
+            icon={REASON_ICONS[reason]}
+            message={t(
+              `compass.reason.${isOffline && purpose === 'emergency' ? 'offlineEmergency' : reason}`,
+            )}
+            tone="warning"
+          />
+          {reason === 'noStepFreeRoute' && (
+            <Button
+              isCompact
+              label={t('stepFree.showOtherRoute')}
+              variant="secondary"
+              onPress={() => controller.acceptSteps()}
+            />
+          )}
+          <TripWarnings purpose={purpose} trip={trip} />
+        </View>
+        <View className="grow items-center justify-center py-4">
+          <CompassDial trip={trip} />
+          <Text className="mt-4" variant="hero">
+            {distance}
+          </Text>
+          <Text className="text-center" color="muted">
+            {direction}
+          </Text>
+          <Text className="mt-4 text-center" variant="heading">
+            {name}
+          </Text>
+          <Text className="mb-2 text-center" color="muted" variant="secondary">
+            {summary}
+          </Text>
+          <BadgeRow badges={badges} />
+        </View>
+        {canOtherModeHelp && (
+          <View className="-mb-5">
+            <TravelModeRow controller={controller} trip={trip} />
+          </View>
+        )}
+      </ScreenBody>
+      <ScreenFooter hasDivider={false}>
+        <TripActions controller={controller} trip={trip} />
+      </ScreenFooter>
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import Svg, {Path} from 'react-native-svg';
+
+import {
+  getBearingDegrees,
+  getCompassPoint,
+  getRelativeDirection,
+} from '@/models/compass';
+import {getDestination, type Trip} from '@/models/trip';
+import type {ColorToken} from '@/theme/tokens';
+import {useTheme} from '@/theme/useTheme';
+
+import {RotatingView} from './RotatingView';
+
+interface DirectionArrowProps {
+  trip: Trip;
+  /** Null draws the arrow with north at the top. */
+  headingDegrees: number | null;
+  color: ColorToken;
+  size: number;
+}
+
+export function DirectionArrow({
+  trip,
+  headingDegrees,
+  color,
+  size,
+}: DirectionArrowProps) {
+  const {t} = useTranslation('guidance', {keyPrefix: 'compass'});
+  const {colors} = useTheme();
+  const bearingDegrees = getBearingDegrees(trip.position, getDestination(trip));
+  const label =
+    headingDegrees === null
+      ? t('arrow.northUp', {
+          direction: t(`point.${getCompassPoint(bearingDegrees)}`),
+        })
+      : t(`arrow.${getRelativeDirection(bearingDegrees, headingDegrees)}`);
+  return (
+    <View accessible accessibilityLabel={label} accessibilityRole="image">
+      <RotatingView degrees={bearingDegrees - (headingDegrees ?? 0)}>
+        <Svg width={size} height={size} viewBox="0 0 100 100">
+          <Path
+            d="M50 6 82 88 50 70 18 88z"
+            fill={colors[color]}
+            stroke={colors[color]}
+            strokeLinejoin="round"
+            strokeWidth={6}
+          />
+        </Svg>
+      </RotatingView>
+    </View>
+  );
+}

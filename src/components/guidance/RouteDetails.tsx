@@ -1,0 +1,78 @@
+import {useAtomValue} from 'jotai';
+import List from 'lucide-react-native/icons/list';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator, View} from 'react-native';
+
+import {isOnlineAtom} from '@/atoms/connectivity';
+import {Text} from '@/components/ui/Text';
+import type {PinLevel} from '@/models/confidence';
+import {getDestination} from '@/models/trip';
+import {useTheme} from '@/theme/useTheme';
+
+import {DestinationLine} from './DestinationLine';
+import {OptionButton} from './OptionButton';
+import {StepFreeSwitch} from './StepFreeSwitch';
+import {TravelModeRow} from './TravelModeRow';
+import {TripEstimate} from './TripEstimate';
+import {TripWarnings} from './TripWarnings';
+import {TurnListSheet} from './TurnListSheet';
+import type {TripProps} from './types';
+import {WarningNotice} from './WarningNotice';
+
+export function RouteDetails({
+  purpose,
+  trip,
+  controller,
+  level,
+}: TripProps & {level: PinLevel}) {
+  const {t} = useTranslation('guidance');
+  const {colors} = useTheme();
+  const isOnline = useAtomValue(isOnlineAtom);
+  const [isTurnListOpen, setIsTurnListOpen] = useState(false);
+  const {mode, position, progress} = trip;
+  return (
+    <View>
+      <View className="min-h-12 flex-row flex-wrap items-center justify-between gap-x-2">
+        {progress ? (
+          <>
+            <TripEstimate position={position} progress={progress} />
+            {mode === 'walking' && (
+              <StepFreeSwitch controller={controller} trip={trip} />
+            )}
+          </>
+        ) : (
+          <>
+            <Text color="muted" variant="heading">
+              {t('findingRoute')}
+            </Text>
+            <ActivityIndicator aria-hidden color={colors.brand} />
+          </>
+        )}
+      </View>
+      <View className="gap-3">
+        <DestinationLine destination={getDestination(trip)} level={level} />
+        <TripWarnings purpose={purpose} trip={trip} />
+        {!isOnline && (
+          <WarningNotice icon={WifiOff} message={t('notice.offline')} />
+        )}
+        <TravelModeRow controller={controller} trip={trip}>
+          <OptionButton
+            icon={List}
+            isDisabled={!progress}
+            label={t('turns')}
+            onPress={() => setIsTurnListOpen(true)}
+          />
+        </TravelModeRow>
+      </View>
+      {progress && (
+        <TurnListSheet
+          isOpen={isTurnListOpen}
+          progress={progress}
+          onClose={() => setIsTurnListOpen(false)}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,107 @@
+import {useMemo, useState} from 'react';
+import {ScrollView, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {BaseMap} from '@/components/maps/BaseMap';
+import {PositionMarker} from '@/components/maps/PositionMarker';
+import {RestroomMarker} from '@/components/maps/RestroomMarker';
+import {ScreenFooter} from '@/components/ui/ScreenFooter';
+import {useBottomPadding} from '@/hooks/useBottomPadding';
+import {STREET_ZOOM} from '@/models/camera';
+import {getConfidenceLevel} from '@/models/confidence';
+import {toCoordinates} from '@/models/geometry';
+import type {MapPhase} from '@/models/guidancePhase';
+import {getDestination} from '@/models/trip';
+import {SHADOWS} from '@/theme/tokens';
+
+import {ArrivalDetails} from './ArrivalDetails';
+import {MapControls} from './MapControls';
+import {PhaseBanner} from './PhaseBanner';
+import {RouteDetails} from './RouteDetails';
+import {RouteLine} from './RouteLine';
+import {TripActions} from './TripActions';
+import type {TripProps} from './types';
+import {useGuidanceCamera} from './useGuidanceCamera';
+
+/** The map, with the next instruction above it and the trip's details below. */
+export function RouteView({
+  phase,
+  purpose,
+  trip,
+  controller,
+}: TripProps & {phase: MapPhase}) {
+  const {top} = useSafeAreaInsets();
+  const paddingBottom = useBottomPadding();
+  const [bannerHeight, setBannerHeight] = useState(0);
+  const [panelHeight, setPanelHeight] = useState(0);
+  const padding = useMemo(
+    () => ({top: bannerHeight, bottom: panelHeight}),
+    [bannerHeight, panelHeight],
+  );
+  const {mapRef, isFollowing, startFollowing, stopFollowing} =
+    useGuidanceCamera(trip, padding);
+  const destination = getDestination(trip);
+  const level =
+    purpose === 'emergency'
+      ? 'slate'
+      : getConfidenceLevel(destination, trip.preferences.needs);
+  const hasArrived = phase.kind === 'arrived';
+
+  return (
+    <View className="flex-1 bg-surface">
+      <BaseMap
+        ref={mapRef}
+        initialCamera={{
+          center: toCoordinates(trip.position),
+          zoom: STREET_ZOOM,
+        }}
+        padding={padding}
+        onUserPan={stopFollowing}>
+        {!hasArrived && <RouteLine trip={trip} />}
+        <PositionMarker />
+        <RestroomMarker isSelected level={level} restroom={destination} />
+      </BaseMap>
+
+      <View
+        className="max-h-[38%] px-4"
+        pointerEvents="box-none"
+        style={{paddingTop: top}}
+        onLayout={({nativeEvent}) =>
+          setBannerHeight(nativeEvent.layout.height)
+        }>
+        <ScrollView
+          alwaysBounceVertical={false}
+          className="mt-1 grow-0 rounded-card bg-brand"
+          style={SHADOWS.floating}>
+          <PhaseBanner phase={phase} trip={trip} />
+        </ScrollView>
+      </View>
+
+      <MapControls isFollowing={isFollowing} onRecenter={startFollowing} />
+
+      <View
+        className="shrink rounded-t-sheet bg-surface pt-3"
+        style={{paddingBottom, ...SHADOWS.floating}}
+        onLayout={({nativeEvent}) => setPanelHeight(nativeEvent.layout.height)}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          className="grow-0"
+          contentContainerClassName="px-5">
+          {hasArrived ? (
+            <ArrivalDetails destination={destination} level={level} />
+          ) : (
+            <RouteDetails
+              controller={controller}
+              level={level}
+              purpose={purpose}
+              trip={trip}
+            />
+          )}
+        </ScrollView>
+        <ScreenFooter hasDivider={false}>
+          <TripActions controller={controller} trip={trip} />
+        </ScreenFooter>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,72 @@
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
+
+import type {TravelMode} from '@/models/apiTypes';
+import {toCoordinates} from '@/models/geometry';
+import {getDestination, hasArrived, type Trip} from '@/models/trip';
+import {hasLeftRoute} from '@/models/tripTracking';
+import type {MapHandle} from '@/services/nativeViews';
+
+const FOLLOWING_ZOOMS: Record<TravelMode, number> = {
+  walking: 17.5,
+  driving: 16,
+};
+
+/** The whole route stays in view for this much of the way. */
+const OVERVIEW_METERS = 15;
+
+/** Shows the whole route, then follows the user, until they pan the map. */
+export function useGuidanceCamera(
+  trip: Trip,
+  padding: {top: number; bottom: number},
+) {
+  const {mode, position, preferences, progress} = trip;
+  const destination = getDestination(trip);
+  const mapRef = useRef<MapHandle>(null);
+
+  // A pan or recenter holds until the user picks another destination, mode or variant.
+  const selectionKey = [destination.id, mode, preferences.variant].join();
+  const [override, setOverride] = useState<{
+    selectionKey: string;
+    cameraMode: 'following' | 'manual';
+  }>();
+  const isUnderway =
+    hasArrived(trip) ||
+    (progress !== null &&
+      progress.traveledMeters > OVERVIEW_METERS &&
+      !hasLeftRoute(trip));
+  const automaticMode = isUnderway ? 'following' : 'overview';
+  const cameraMode =
+    override?.selectionKey === selectionKey
+      ? override.cameraMode
+      : automaticMode;
+
+  const showOverview = useEffectEvent(() =>
+    mapRef.current?.fitCoordinates(
+      [position, ...(progress?.path.points ?? [destination])].map(
+        toCoordinates,
+      ),
+    ),
+  );
+  useEffect(() => {
+    if (cameraMode === 'overview') {
+      showOverview();
+    }
+  }, [cameraMode, destination, padding, progress?.path]);
+
+  const {lat, lng} = position;
+  useEffect(() => {
+    if (cameraMode === 'following') {
+      mapRef.current?.moveCamera({
+        center: {lat, lng},
+        zoom: FOLLOWING_ZOOMS[mode],
+      });
+    }
+  }, [cameraMode, lat, lng, mode, padding]);
+
+  return {
+    mapRef,
+    isFollowing: cameraMode === 'following',
+    startFollowing: () => setOverride({selectionKey, cameraMode: 'following'}),
+    stopFollowing: () => setOverride({selectionKey, cameraMode: 'manual'}),
+  };
+}

@@ -1,0 +1,1 @@
+export {DirectionsScreen} from './DirectionsScreen';
