@@ -52,11 +52,12 @@ export function watchActiveGraph(pool: Pool, dataDirectory: string) {
     return activeActor;
   }
 
-  // A failed poll is not reported: a request without a graph repeats the load and gets its error.
-  const pollTimer = setInterval(
-    () => void loadActiveGraph().catch(() => {}),
-    VERSION_POLL_INTERVAL_MS,
-  ).unref();
+  const pollTimer = setInterval(() => {
+    if (activeActor) {
+      // The loaded graph keeps serving. Without one, each request repeats the load and gets its error.
+      loadActiveGraph().catch(() => {});
+    }
+  }, VERSION_POLL_INTERVAL_MS).unref();
 
   return {
     getActor: async () => activeActor ?? loadActiveGraph(),

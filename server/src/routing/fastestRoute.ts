@@ -6,20 +6,27 @@ import type {SnappedWaypoint, Trip} from './snapping.js';
 import {type Network, requestDurations, requestLeg} from './valhalla.js';
 
 const WALKING_METERS_PER_SECOND = WALKING_SPEED_KMH / 3.6;
-const MAX_ROUTE_ATTEMPTS = 3;
 
 // Without a limit on detours, one unreachable destination makes the matrix search the whole graph.
-const MAX_DETOUR_FACTOR = 2;
-const DETOUR_ALLOWANCE_METERS = 3000;
+const MAX_DETOUR_FACTOR = 1.5;
+const DETOUR_ALLOWANCE_METERS = 500;
 
-type SnappedTrip = Trip<SnappedWaypoint>;
-type Candidate = SnappedTrip['destinations'][number] & {
-  durationSeconds: number | null;
-};
-type RouteOptions = {
+type RouteSearch = {
+  network: Network;
+  trip: Trip<SnappedWaypoint>;
   variant: RouteVariant;
   language: Language;
+  /** In the request, including those that `trip` has dropped. */
   destinationCount: number;
+};
+type Path = Pick<
+  Route,
+  'distanceMeters' | 'durationSeconds' | 'polyline' | 'steps'
+>;
+type Candidate = {
+  destination: RouteSearch['trip']['destinations'][number];
+  durationSeconds: number;
+  path?: Path;
 };
 
 /** Includes the walk from the network to the destination, so one deep in a park is not favoured. */
@@ -32,76 +39,97 @@ function getTotalSeconds(
   );
 }
 
-/** Sorts by duration. Destinations without one come last, by straight-line distance. */
-async function rankDestinations(
-  network: Network,
-  {origin, destinations}: SnappedTrip,
-): Promise<Candidate[]> {
-  const getStraightMeters = ({point}: SnappedWaypoint) =>
-    getDistanceMeters(origin.point, point);
-  const maxPathMeters =
-    MAX_DETOUR_FACTOR * Math.max(...destinations.map(getStraightMeters)) +
-    DETOUR_ALLOWANCE_METERS;
-  const durations =
-    destinations.length > 1
-      ? await requestDurations(network, origin, destinations, maxPathMeters)
-      : [];
+async function findPath(
+  {network, trip, variant, language}: RouteSearch,
+  destination: SnappedWaypoint,
+): Promise<Path | null> {
+  const leg = await requestLeg(network, [trip.origin, destination], language);
+  if (!leg) {
+    return null;
+  }
+  const steps = createRouteSteps(leg, language);
+  // The graph excludes these already. A false step-free claim is worth a second check.
+  const hasSteps = steps.some(
+    ({maneuver}) => maneuver === 'steps' || maneuver === 'escalator',
+  );
+  if (variant === 'stepFree' && hasSteps) {
+    return null;
+  }
+  return {
+    distanceMeters: convertToWholeMeters(leg.summary.length),
+    durationSeconds: getTotalSeconds(leg.summary.time, destination),
+    polyline: leg.shape,
+    steps,
+  };
+}
 
-  return destinations
-    .map((destination, targetIndex) => {
-      const networkSeconds = durations[targetIndex] ?? null;
-      return {
-        ...destination,
-        durationSeconds:
-          networkSeconds === null
-            ? null
-            : getTotalSeconds(networkSeconds, destination),
-      };
-    })
-    .sort(
-      (left, right) =>
-        (left.durationSeconds ?? Number.MAX_VALUE) -
-          (right.durationSeconds ?? Number.MAX_VALUE) ||
-        getStraightMeters(left) - getStraightMeters(right),
-    );
+async function getMatrixSeconds({
+  network,
+  trip: {origin, destinations},
+}: RouteSearch): Promise<(number | null)[]> {
+  if (destinations.length < 2) {
+    return [];
+  }
+  const farthestMeters = Math.max(
+    ...destinations.map(({point}) => getDistanceMeters(origin.point, point)),
+  );
+  const maxPathMeters =
+    MAX_DETOUR_FACTOR * farthestMeters + DETOUR_ALLOWANCE_METERS;
+  return requestDurations(network, origin, destinations, maxPathMeters);
+}
+
+/** Returns the reachable destinations, fastest first. One that the matrix misses gets its own search. */
+async function rankDestinations(search: RouteSearch): Promise<Candidate[]> {
+  const matrixSeconds = await getMatrixSeconds(search);
+  const candidates: Candidate[] = [];
+  for (const [targetIndex, destination] of search.trip.destinations.entries()) {
+    const networkSeconds = matrixSeconds[targetIndex];
+    if (typeof networkSeconds === 'number') {
+      candidates.push({
+        destination,
+        durationSeconds: getTotalSeconds(networkSeconds, destination),
+      });
+      continue;
+    }
+    const path = await findPath(search, destination);
+    if (path) {
+      candidates.push({
+        destination,
+        durationSeconds: path.durationSeconds,
+        path,
+      });
+    }
+  }
+  return candidates.sort(
+    (left, right) => left.durationSeconds - right.durationSeconds,
+  );
 }
 
 /** Returns the route to the destination that takes the least time, or null if none is reachable. */
 export async function findFastestRoute(
-  network: Network,
-  trip: SnappedTrip,
-  {variant, language, destinationCount}: RouteOptions,
+  search: RouteSearch,
 ): Promise<Route | null> {
-  const candidates = await rankDestinations(network, trip);
-  const durations = Array.from(
-    {length: destinationCount},
-    (_, index) =>
-      candidates.find(candidate => candidate.index === index)
-        ?.durationSeconds ?? null,
+  const candidates = await rankDestinations(search);
+  const durations = new Array<number | null>(search.destinationCount).fill(
+    null,
   );
+  for (const {destination, durationSeconds} of candidates) {
+    durations[destination.index] = durationSeconds;
+  }
 
-  for (const candidate of candidates.slice(0, MAX_ROUTE_ATTEMPTS)) {
-    const leg = await requestLeg(network, [trip.origin, candidate], language);
-    const steps = leg ? createRouteSteps(leg, language) : [];
-    // The graph should exclude these already. A false step-free claim is worth a second check.
-    const hasSteps = steps.some(
-      ({maneuver}) => maneuver === 'steps' || maneuver === 'escalator',
-    );
-    if (!leg || (variant === 'stepFree' && hasSteps)) {
-      durations[candidate.index] = null;
-      continue;
+  for (const candidate of candidates) {
+    const destinationIndex = candidate.destination.index;
+    const path =
+      candidate.path ?? (await findPath(search, candidate.destination));
+    durations[destinationIndex] = path?.durationSeconds ?? null;
+    if (path) {
+      return {
+        variant: search.variant,
+        destinationIndex,
+        destinationDurationsSeconds: durations,
+        ...path,
+      };
     }
-    const durationSeconds = getTotalSeconds(leg.summary.time, candidate);
-    durations[candidate.index] = durationSeconds;
-    return {
-      variant,
-      destinationIndex: candidate.index,
-      destinationDurationsSeconds: durations,
-      distanceMeters: convertToWholeMeters(leg.summary.length),
-      durationSeconds,
-      polyline: leg.shape,
-      steps,
-    };
   }
   return null;
 }

@@ -28,8 +28,10 @@ export async function findRoutes(
       `origin is more than ${trip.origin.maxSnapMeters} m from any way open to ${mode}`,
     );
   }
-  const fastestRoute = await findFastestRoute(network, snappedTrip, {
+  const fastestRoute = await findFastestRoute({
     ...options,
+    network,
+    trip: snappedTrip,
     variant: 'fastest',
   });
   if (!fastestRoute) {
@@ -49,8 +51,10 @@ export async function findRoutes(
   );
   const stepFreeRoute =
     stepFreeTrip &&
-    (await findFastestRoute(stepFreeNetwork, stepFreeTrip, {
+    (await findFastestRoute({
       ...options,
+      network: stepFreeNetwork,
+      trip: stepFreeTrip,
       variant: 'stepFree',
     }));
   return stepFreeRoute ? [fastestRoute, stepFreeRoute] : [fastestRoute];

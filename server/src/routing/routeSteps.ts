@@ -26,12 +26,7 @@ const VALHALLA_MANEUVER_TYPES: [Maneuver, number[]][] = [
 /** Valhalla leaves these phrases in English, and its Spanish for a walkway means the roadway. */
 const PHRASE_CORRECTIONS: Record<Language, Record<string, string>> = {
   en: {},
-  fr: {
-    'the stairs': 'les escaliers',
-    'the tunnel': 'le tunnel',
-    'dans the bridge': 'sur le pont',
-    'the bridge': 'le pont',
-  },
+  fr: {},
   es: {
     'the crosswalk': 'el cruce peatonal',
     'Continue to': 'Continúe hasta',

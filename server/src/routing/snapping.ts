@@ -4,6 +4,8 @@ import {type Network, requestSnapPoints, type Waypoint} from './valhalla.js';
 /** About the error of a position fix, or the distance between two entrances of a small building. */
 const MAX_STEP_FREE_TOLERANCE_METERS = 15;
 const MIN_STEP_FREE_TOLERANCE_METERS = 1;
+/** Valhalla's wheelchair profile does not search farther. */
+const MAX_STEP_FREE_DISTANCE_METERS = 10_000;
 
 /** `snapMeters` is the distance between the point and the connected network. */
 export type SnappedWaypoint = Waypoint & {snapMeters: number};
@@ -27,10 +29,13 @@ export async function snapTrip(
     const distances = snapPoints.map(snapPoint =>
       getDistanceMeters(waypoint.point, snapPoint),
     );
+    if (distances.length === 0) {
+      return [];
+    }
     // The farthest snap point is on the connected network. Any nearer one is on an island.
-    return distances.length > 0
-      ? [{...waypoint, snapMeters: Math.max(...distances)}]
-      : [];
+    const snapMeters = Math.max(...distances);
+    const usesNearestEdge = snapMeters === Math.min(...distances);
+    return [{...waypoint, snapMeters, usesNearestEdge}];
   }
 
   const [origin] = snapWaypoint(trip.origin);
@@ -50,12 +55,16 @@ export function createStepFreeTrip({
   origin,
   destinations,
 }: Trip<SnappedWaypoint>): Trip {
+  const destinationsInRange = destinations.filter(
+    ({point}) =>
+      getDistanceMeters(origin.point, point) <= MAX_STEP_FREE_DISTANCE_METERS,
+  );
   return {
     origin: {
       point: origin.point,
       maxSnapMeters: origin.snapMeters + MAX_STEP_FREE_TOLERANCE_METERS,
     },
-    destinations: destinations.map(({point, index, snapMeters}) => {
+    destinations: destinationsInRange.map(({point, index, snapMeters}) => {
       const toleranceMeters = Math.min(
         Math.max(snapMeters, MIN_STEP_FREE_TOLERANCE_METERS),
         MAX_STEP_FREE_TOLERANCE_METERS,

@@ -44,17 +44,23 @@ const routeSchema = z.object({trip: z.object({legs: z.tuple([legSchema])})});
 /** Lengths are in kilometres and times in seconds. */
 export type Leg = z.infer<typeof legSchema>;
 
-/** A point, and the distance within which Valhalla may move it onto an edge. */
-export type Waypoint = {point: Coordinates; maxSnapMeters: number};
+export type Waypoint = {
+  point: Coordinates;
+  /** The distance within which Valhalla may move the point onto an edge. */
+  maxSnapMeters: number;
+  /** Skips Valhalla's test for islands, which is most of the cost of snapping. */
+  usesNearestEdge?: boolean;
+};
 
 /** The graph as one kind of traveller can use it. */
 export type Network = {actor: Actor; costing: Costing};
 
-function toLocation({point, maxSnapMeters}: Waypoint) {
+function toLocation({point, maxSnapMeters, usesNearestEdge}: Waypoint) {
   return {
     lat: point.lat,
     lon: point.lng,
     search_cutoff: Math.ceil(maxSnapMeters),
+    minimum_reachability: usesNearestEdge ? 0 : undefined,
   };
 }
 
@@ -67,14 +73,12 @@ export async function requestSnapPoints(
     ...costing,
     locations: waypoints.map(toLocation),
   });
-  return locateSchema
-    .parse(response)
-    .map(({edges}) =>
-      (edges ?? []).map(edge => ({
-        lat: edge.correlated_lat,
-        lng: edge.correlated_lon,
-      })),
-    );
+  return locateSchema.parse(response).map(({edges}) =>
+    (edges ?? []).map(edge => ({
+      lat: edge.correlated_lat,
+      lng: edge.correlated_lon,
+    })),
+  );
 }
 
 /** Returns the seconds to each target, or null. Rejects if any waypoint has no snap point. */

@@ -10,7 +10,6 @@ type FileInfo = {
     bbox: Bounds;
     objects_ordered: boolean;
     multiple_versions: boolean;
-    count: {nodes: number; ways: number};
     minid: {nodes: number; ways: number};
   };
 };
@@ -44,11 +43,6 @@ function validateObjects(extractPath: string, {data}: FileInfo): void {
       `${extractPath} has negative ids. Run "osmium renumber" on it.`,
     );
   }
-  if (data.count.ways === 0) {
-    throw new ImportError(
-      `${extractPath} has no ways: it is truncated or is not a complete extract.`,
-    );
-  }
 }
 
 /**
@@ -63,17 +57,25 @@ export async function readExtractBounds(
   validateObjects(extractPath, extractInfo);
 
   const streetsPath = join(temporaryDirectory, 'streets.osm.pbf');
-  await runOsmium(`extract the streets of ${extractPath}`, [
+  const task = `extract the streets of ${extractPath}`;
+  await runOsmium(task, [
     'tags-filter',
     extractPath,
     'w/highway',
     `--output=${streetsPath}`,
   ]);
-  const streets = (await readFileInfo(streetsPath)).data;
-  if (streets.count.nodes === 0) {
+  const nodeCount = await runOsmium(task, [
+    'fileinfo',
+    '--extended',
+    '--get=data.count.nodes',
+    streetsPath,
+  ]);
+  if (Number(nodeCount) === 0) {
     throw new ImportError(
-      `${extractPath} has no streets. Import an unfiltered extract.`,
+      `${extractPath} has no streets. Import a complete, unfiltered extract.`,
     );
   }
-  return extractInfo.header.boxes[0] ?? streets.bbox;
+  return (
+    extractInfo.header.boxes[0] ?? (await readFileInfo(streetsPath)).data.bbox
+  );
 }

@@ -8,13 +8,12 @@ import {prepareRegion} from './prepareRegion.js';
 
 /** Imports all extracts as one new data version, or changes nothing. */
 export function importOsmExtracts({
-  pool,
-  settings,
   filePaths,
+  ...options
 }: OsmImportOptions & {filePaths: string[]}): Promise<RegionImportResult[]> {
   return withNewDataVersion(
-    pool,
-    settings.dataDirectory,
+    options.pool,
+    options.settings.dataDirectory,
     async pendingVersion => {
       const directories: string[] = [];
       for (const filePath of filePaths) {
@@ -22,11 +21,7 @@ export function importOsmExtracts({
           await prepareRegion(filePath, pendingVersion.workDirectory),
         );
       }
-      return addPreparedRegions(
-        pendingVersion,
-        directories,
-        settings.supportedCountries,
-      );
+      return addPreparedRegions(pendingVersion, directories, options);
     },
   );
 }

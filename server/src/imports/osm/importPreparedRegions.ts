@@ -21,6 +21,7 @@ import {
 export type OsmImportOptions = {
   pool: Pool;
   settings: Pick<Settings, 'dataDirectory' | 'supportedCountries'>;
+  allowRemovals?: boolean;
 };
 
 export type RegionImportResult = {
@@ -54,12 +55,13 @@ async function buildGraphOfAllRegions({
 async function loadFeatures(
   client: PoolClient,
   {region, featuresPath}: RegionFeatures,
-  supportedCountries: string[],
+  {settings, allowRemovals}: OsmImportOptions,
 ): Promise<RegionImportResult> {
   const createLoaderInput = (label: string) => ({
     client,
     region,
-    supportedCountries,
+    supportedCountries: settings.supportedCountries,
+    allowRemovals,
     features: readFeatures(featuresPath, `${region.name}: ${label}`),
   });
   const basemapFeatureCount = await loadBasemap(createLoaderInput('basemap'));
@@ -77,7 +79,7 @@ async function loadFeatures(
 export async function addPreparedRegions(
   pendingVersion: PendingVersion,
   directories: string[],
-  supportedCountries: string[],
+  options: OsmImportOptions,
 ): Promise<RegionImportResult[]> {
   const {client, versionDirectory} = pendingVersion;
   const addedRegions: RegionFeatures[] = [];
@@ -93,22 +95,19 @@ export async function addPreparedRegions(
 
   const results: RegionImportResult[] = [];
   for (const addedRegion of addedRegions) {
-    results.push(await loadFeatures(client, addedRegion, supportedCountries));
+    results.push(await loadFeatures(client, addedRegion, options));
   }
   return results;
 }
 
 /** Imports prepared regions as one new data version. A database with one region needs no osmium. */
 export function importPreparedRegions({
-  pool,
-  settings,
   directories,
+  ...options
 }: OsmImportOptions & {directories: string[]}): Promise<RegionImportResult[]> {
-  return withNewDataVersion(pool, settings.dataDirectory, pendingVersion =>
-    addPreparedRegions(
-      pendingVersion,
-      directories,
-      settings.supportedCountries,
-    ),
+  return withNewDataVersion(
+    options.pool,
+    options.settings.dataDirectory,
+    pendingVersion => addPreparedRegions(pendingVersion, directories, options),
   );
 }

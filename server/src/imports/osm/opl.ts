@@ -19,6 +19,10 @@ function escapeText(text: string): string {
   );
 }
 
+export function hasOplTags(line: string): boolean {
+  return line.includes('=');
+}
+
 export function parseOplTags(line: string): OsmTags {
   const pairs = TAGS_FIELD.exec(line)?.[1]?.split(',') ?? [];
   return Object.fromEntries(

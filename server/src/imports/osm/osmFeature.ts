@@ -16,4 +16,6 @@ export type OsmLoaderInput = {
   region: OsmRegion;
   features: AsyncIterable<OsmFeature>;
   supportedCountries: string[];
+  /** Accepts a refresh that drops an unusually large share of the region's restrooms. */
+  allowRemovals?: boolean;
 };

@@ -1,6 +1,12 @@
 import {driveSide} from '@rapideditor/country-coder';
 
-import {parseOplPosition, parseOplTags, replaceOplTags} from './opl.js';
+import {
+  hasOplTags,
+  parseOplPosition,
+  parseOplTags,
+  replaceOplTags,
+} from './opl.js';
+import type {OsmTags} from './osmFeature.js';
 import {isBarrierNode, isBarrierWay} from './stepFreeBarriers.js';
 
 const DRIVING_SIDE_SAMPLE_INTERVAL = 1000;
@@ -17,26 +23,29 @@ const VALHALLA_NODE_BARRIERS = [
   'sump_buster',
 ];
 
+/** Keeps the wheelchair tag only on a barrier: in Valhalla, `yes` overrides access=no and foot=no. */
+function setWheelchairTag(tags: OsmTags, isBarrier: boolean): OsmTags {
+  if (isBarrier) {
+    return {...tags, wheelchair: 'no'};
+  }
+  return Object.fromEntries(
+    Object.entries(tags).filter(([key]) => key !== 'wheelchair'),
+  );
+}
+
 function retagNode(line: string): string {
   const tags = parseOplTags(line);
-  if (!isBarrierNode(tags)) {
-    return line;
+  const isBarrier = isBarrierNode(tags);
+  if (isBarrier && !VALHALLA_NODE_BARRIERS.includes(tags.barrier ?? '')) {
+    // Valhalla applies a node's wheelchair tag only where it splits the way, as it does at a gate.
+    tags.barrier = 'gate';
   }
-  // Valhalla applies a node's wheelchair tag only where it splits the way, as it does at a gate.
-  const barrier =
-    VALHALLA_NODE_BARRIERS.find(value => value === tags.barrier) ?? 'gate';
-  return replaceOplTags(line, {...tags, barrier, wheelchair: 'no'});
+  return replaceOplTags(line, setWheelchairTag(tags, isBarrier));
 }
 
 function retagWay(line: string, drivingSide: string): string {
-  const tags = parseOplTags(line);
-  if (isBarrierWay(tags)) {
-    tags.wheelchair = 'no';
-  } else {
-    // In Valhalla, wheelchair=yes overrides access=no and foot=no.
-    delete tags.wheelchair;
-  }
-  return replaceOplTags(line, {driving_side: drivingSide, ...tags});
+  const tags = {driving_side: drivingSide, ...parseOplTags(line)};
+  return replaceOplTags(line, setWheelchairTag(tags, isBarrierWay(tags)));
 }
 
 /**
@@ -57,7 +66,7 @@ export function createRoadRetagger(): (line: string) => string {
           driveSide(parseOplPosition(line)) === 'left' ? 1 : -1;
       }
       nodeCount += 1;
-      return retagNode(line);
+      return hasOplTags(line) ? retagNode(line) : line;
     }
     if (line.startsWith('w')) {
       return retagWay(line, leftSideMajority > 0 ? 'left' : 'right');
