@@ -1,4 +1,4 @@
-import {type ReactNode, useState} from 'react';
+import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -6,6 +6,7 @@ import {
 } from 'react-native-keyboard-controller';
 
 import {useBottomPadding} from '@/hooks/useBottomPadding';
+import {useMeasuredHeight} from '@/hooks/useMeasuredHeight';
 
 /** Leaves room under the caret for the field's border and error message. */
 const CARET_MARGIN_PT = 56;
@@ -24,7 +25,7 @@ interface KeyboardAwareFormProps {
 /** A screen body and footer that keep the focused field and the footer above the keyboard. */
 export function KeyboardAwareForm({footer, children}: KeyboardAwareFormProps) {
   const bottomPadding = useBottomPadding();
-  const [footerHeight, setFooterHeight] = useState(0);
+  const [footerHeight, measureFooter] = useMeasuredHeight();
   return (
     <>
       <KeyboardAwareScrollView
@@ -37,9 +38,7 @@ export function KeyboardAwareForm({footer, children}: KeyboardAwareFormProps) {
         <View
           className="bg-surface"
           style={styles.footer}
-          onLayout={({nativeEvent}) =>
-            setFooterHeight(nativeEvent.layout.height)
-          }>
+          onLayout={measureFooter}>
           {footer}
         </View>
       </KeyboardStickyView>

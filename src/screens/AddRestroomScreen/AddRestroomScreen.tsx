@@ -42,7 +42,7 @@ export function AddRestroomScreen({route}: ScreenProps<'AddRestroom'>) {
         <PositionField control={control} nearbyRestrooms={nearbyRestrooms} />
         {duplicate && <DuplicateNotice restroom={duplicate} />}
         <NameField control={control} />
-        <ConcealedFields revealLabel={t('showDetails')}>
+        <ConcealedFields>
           <DetailFields control={control} />
         </ConcealedFields>
       </KeyboardAwareForm>

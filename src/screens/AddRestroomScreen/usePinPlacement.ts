@@ -14,7 +14,7 @@ import {usePositionWatch} from '@/hooks/usePositionWatch';
 import type {Coordinates} from '@/models/apiTypes';
 import {getCountryCamera} from '@/models/camera';
 import {type Camera, toCoordinates, type Viewport} from '@/models/geometry';
-import {isReliableFix} from '@/models/proximity';
+import {canLocateUser} from '@/models/proximity';
 import type {MapHandle} from '@/services/nativeViews';
 import {useServices} from '@/services/ServicesContext';
 
@@ -59,7 +59,7 @@ export function usePinPlacement(
     }
     const center = toCoordinates(fix);
     mapRef.current?.moveCamera({center, zoom: PIN_ZOOM});
-    if (isReliableFix(fix, Date.now())) {
+    if (canLocateUser(fix, Date.now())) {
       setPosition(center);
     }
   });

@@ -60,7 +60,7 @@ export function ConfirmationForm({
             message={t('previousAnswers')}
           />
         )}
-        <ConcealedFields revealLabel={t('showQuestions')}>
+        <ConcealedFields>
           {ATTRIBUTES.map(attribute => (
             <AttributeQuestion
               key={attribute}
