@@ -3,10 +3,10 @@ import type {PoolClient} from 'pg';
 import type {PlaceType} from '../../src/apiTypes.js';
 import {
   type PlaceRecord,
-  refreshSearchIndex,
   saveStagedPlaces,
   stagePlaces,
 } from '../../src/imports/places/placeRecords.js';
+import {rebuildSearchIndex} from '../../src/imports/places/searchIndex.js';
 import {
   saveStates,
   type StateRecord,
@@ -81,5 +81,5 @@ export async function loadSeedTowns(client: PoolClient): Promise<void> {
   await stagePlaces(client, TOWNS.map(toPlaceRecord));
   await saveStagedPlaces(client);
   await saveStates(client, [...new Set(TOWNS.map(([, , state]) => state))]);
-  await refreshSearchIndex(client);
+  await rebuildSearchIndex(client);
 }

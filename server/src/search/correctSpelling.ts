@@ -4,7 +4,7 @@ const SUGGESTIONS_PER_WORD = 3;
 const MAX_CORRECTED_QUERY_COUNT = 32;
 const MAX_CORRECTABLE_WORD_COUNT = 6;
 /** A word with a digit may be a postal code, and a shorter word resembles too many others. */
-const CORRECTABLE_WORD_PATTERN = /^\p{L}{4,}$/u;
+const CORRECTABLE_WORD_PATTERN = /^\p{L}{3,}$/u;
 
 async function getSpellings(
   database: Queryable,
@@ -15,13 +15,13 @@ async function getSpellings(
   }
   const {rows} = await database.query<{suggestion: string}>({
     name: 'suggest-place-words',
-    text: 'SELECT unnest(suggest_place_words($1, $2)) AS suggestion',
+    text: 'SELECT suggest_place_words($1, $2) AS suggestion',
     values: [word, SUGGESTIONS_PER_WORD],
   });
-  return [word, ...rows.map(row => row.suggestion)];
+  return [...new Set([word, ...rows.map(row => row.suggestion)])];
 }
 
-/** Returns the queries that result from replacing any of `words` with a similar word of a place name. */
+/** Returns the queries that result from replacing any of `words` with a similar or longer word of a place name. */
 export async function correctSpelling(
   database: Queryable,
   words: string[],

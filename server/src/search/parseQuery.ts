@@ -4,7 +4,9 @@ import {abbreviateWord, ABBREVIATIONS} from './normalizeText.js';
 export type Interpretation = {
   minTerm: string;
   maxTerm: string;
-  qualifierPatterns: string[];
+  /** The term of a place whose whole name was typed. */
+  wholeTerm: string;
+  qualifierPatterns?: string[];
   penalty: number;
 };
 
@@ -42,7 +44,7 @@ export function getInterpretations(words: string[]): Interpretation[] {
     return {
       minTerm,
       maxTerm: minTerm + MAX_CODE_POINT,
-      qualifierPatterns: [],
+      wholeTerm: `${words.map(abbreviateWord).join(' ')} `,
       penalty: 0,
     };
   });
@@ -54,6 +56,7 @@ export function getInterpretations(words: string[]): Interpretation[] {
       return [...lastWordPrefixes, `${lastWord} `].map(prefix => ({
         minTerm: term,
         maxTerm: term,
+        wholeTerm: term,
         qualifierPatterns: [...leadingWords.slice(nameWordCount), prefix].map(
           word => `% ${word}%`,
         ),

@@ -17,11 +17,11 @@ import {ImportError} from '../ImportError.js';
 import {getMaxDroppedCount} from '../records/listings.js';
 import {
   type PlaceRecord,
-  refreshSearchIndex,
   saveStagedPlaces,
   stagePlaces,
 } from './placeRecords.js';
 import {readGeonamesFile} from './readGeonamesFile.js';
+import {rebuildSearchIndex} from './searchIndex.js';
 import {saveStates, type StateRecord} from './stateRecords.js';
 
 type GeonamesImportOptions = {
@@ -122,7 +122,7 @@ export async function importGeonames({
     if (counts.added + counts.updated + counts.hidden > 0) {
       await markSourceImported(client, GEONAMES_SOURCE.id);
     }
-    await refreshSearchIndex(client);
+    await rebuildSearchIndex(client);
   });
   return counts;
 }

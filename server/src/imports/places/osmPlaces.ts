@@ -6,10 +6,10 @@ import {findOsmPlaceKind, OSM_PLACE_KINDS} from './osmPlaceKinds.js';
 import {
   MAX_PLACE_NAME_LENGTH,
   type PlaceRecord,
-  refreshSearchIndex,
   saveStagedPlaces,
   stagePlaces,
 } from './placeRecords.js';
+import {rebuildSearchIndex} from './searchIndex.js';
 
 export const OSM_PLACE_FILTERS = OSM_PLACE_KINDS.map(
   ({key, values}) => `nwr/${key}=${values.join(',')}`,
@@ -87,7 +87,7 @@ export async function loadOsmPlaces(input: OsmLoaderInput): Promise<number> {
   await stagePlaces(client, readPlaceRecords(input));
   await client.query(MERGE_STREET_WAYS_SQL, [MAX_STREET_GAP_DEGREES]);
   const savedCounts = await saveStagedPlaces(client);
-  await refreshSearchIndex(client);
+  await rebuildSearchIndex(client, String(input.region.id));
   return savedCounts
     .filter(({outcome}) => outcome !== 'hidden' && outcome !== 'merged')
     .reduce((total, {rowCount}) => total + rowCount, 0);

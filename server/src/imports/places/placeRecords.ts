@@ -4,7 +4,6 @@ import type {PoolClient} from 'pg';
 import type {PlaceType} from '../../apiTypes.js';
 import {normalizeText} from '../../search/normalizeText.js';
 import {readBatches} from '../batches.js';
-import {reportStep} from '../progress.js';
 
 export const MAX_PLACE_NAME_LENGTH = 200;
 
@@ -29,14 +28,15 @@ export type SavedRowCount = {
 };
 
 const STAGED_COLUMNS = `
-  source text, area_key text, source_id text, name text, search_names text[], place_type text,
-  country_code text, state_code text, postal_code text, importance real, shape geometry`;
+  source text, area_key text, source_id text COLLATE "C", name text, search_names text[] COLLATE "C",
+  place_type text, country_code text, state_code text, postal_code text, importance real, shape geometry`;
 
 const SAVE_STAGED_PLACES_SQL = `
   WITH incoming AS (
     SELECT DISTINCT ON (source, area_key, source_id)
       source, area_key, source_id, name, search_names, place_type, country_code, state_code, postal_code, importance,
-      ST_ClosestPoint(shape, ST_Centroid(shape)) AS location, ST_Envelope(shape) AS extent
+      ST_ClosestPoint(shape, ST_Centroid(shape)) AS location,
+      CASE WHEN place_type = 'suburb' THEN shape ELSE ST_Envelope(shape) END AS extent
     FROM staged_places
     ORDER BY source, area_key, source_id, ST_Dimension(shape) DESC, shape
   ), saved AS (
@@ -92,6 +92,8 @@ export async function stagePlaces(
   client: PoolClient,
   records: AsyncIterable<PlaceRecord> | Iterable<PlaceRecord>,
 ): Promise<void> {
+  // The high cost estimates of PostGIS functions trigger JIT compilation, which takes longer than it saves.
+  await client.query(`SET LOCAL jit = off; SET LOCAL work_mem = '64MB'`);
   await client.query(
     `CREATE TEMPORARY TABLE staged_places (${STAGED_COLUMNS})`,
   );
@@ -101,7 +103,9 @@ export async function stagePlaces(
       [JSON.stringify(batch.map(toStagedRow))],
     );
   }
-  await client.query('ANALYZE staged_places');
+  await client.query(
+    'ANALYZE staged_places (source, area_key, source_id, place_type)',
+  );
 }
 
 /** Upserts the staged records, and hides the other records of their sources and areas. */
@@ -114,20 +118,4 @@ export async function saveStagedPlaces(
   const saved = await client.query<SavedRowCount>(SAVE_STAGED_PLACES_SQL);
   await client.query('DROP TABLE staged_places');
   return [...saved.rows, {outcome: 'hidden', rowCount: hidden.rowCount ?? 0}];
-}
-
-/** Rebuilds the search index. The views that requests read are refreshed without blocking them. */
-export async function refreshSearchIndex(client: PoolClient): Promise<void> {
-  reportStep('Building the search index');
-  await client.query(`
-    ANALYZE place_records, state_records;
-    REFRESH MATERIALIZED VIEW states;
-    ANALYZE states;
-    REFRESH MATERIALIZED VIEW localities;
-    ANALYZE localities;
-    REFRESH MATERIALIZED VIEW CONCURRENTLY places;
-    ANALYZE places;
-    REFRESH MATERIALIZED VIEW CONCURRENTLY place_terms;
-    REFRESH MATERIALIZED VIEW CONCURRENTLY place_words;
-    ANALYZE place_terms, place_words`);
 }
