@@ -1,3 +1,2 @@
-export default async function stopContractServer(): Promise<void> {
-  await globalThis.contractServer?.stop();
-}
+// Jest takes its global teardown from a module's default export.
+export {stopContractServer as default} from './startContractServer';

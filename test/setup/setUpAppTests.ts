@@ -22,6 +22,22 @@ jest.mock(
     ).default,
 );
 
+// The modal, its stack and its portal stay real; the official mock never closes.
+jest.mock('@gorhom/bottom-sheet/src/components/bottomSheet', () =>
+  jest.requireActual<object>('./InstantBottomSheet'),
+);
+jest.mock('@gorhom/bottom-sheet', () => {
+  const {BottomSheetScrollView, BottomSheetTextInput, BottomSheetView} =
+    jest.requireActual<Record<string, unknown>>('@gorhom/bottom-sheet/mock');
+  return {
+    __esModule: true,
+    ...jest.requireActual<object>('@gorhom/bottom-sheet'),
+    BottomSheetScrollView,
+    BottomSheetTextInput,
+    BottomSheetView,
+  };
+});
+
 setUpTests();
 // The bottom sheet passes dependency arrays, and Reanimated warns about each.
 configureReanimatedLogger({level: ReanimatedLogLevel.error});
