@@ -3,7 +3,6 @@ import {statSync} from 'node:fs';
 import {Command, Option} from 'commander';
 import type {Pool} from 'pg';
 
-import {describeError} from '../database/databaseErrors.js';
 import {createPool} from '../database/pool.js';
 import {formatImportCounts} from '../imports/importCounts.js';
 import {ImportError} from '../imports/ImportError.js';
@@ -12,6 +11,7 @@ import type {RegionImportResult} from '../imports/osm/importPreparedRegions.js';
 import {importGeonames} from '../imports/places/importGeonames.js';
 import {importOpenData} from '../imports/restrooms/openData.js';
 import {importToiletMap} from '../imports/restrooms/toiletMap.js';
+import {runCommand} from '../runCommand.js';
 import {readSettings, type Settings} from '../settings.js';
 
 type ImportInput = {pool: Pool; settings: Settings; filePaths: string[]};
@@ -116,9 +116,4 @@ program
     ),
   );
 
-try {
-  await program.parseAsync();
-} catch (error) {
-  console.error(`Import failed: ${describeError(error)}`);
-  process.exitCode = 1;
-}
+await runCommand(() => program.parseAsync());

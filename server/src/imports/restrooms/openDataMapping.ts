@@ -3,6 +3,13 @@ import {json} from 'node:stream/consumers';
 
 import {z} from 'zod';
 
+import {
+  accessTypeValues,
+  attributeValues,
+  keySchemeValues,
+  keyScopeValues,
+  roomTypeValues,
+} from '../../generated/api.js';
 import {ImportError} from '../ImportError.js';
 
 const text = z.string().trim().min(1);
@@ -10,20 +17,7 @@ const columnList = z.union([
   text.transform(name => [name]),
   z.array(text).min(1),
 ]);
-const keyScheme = z.enum(['none', 'MLAK', 'RADAR', 'Eurokey']);
-const attribute = z.enum([
-  'singleOccupancy',
-  'enclosedSink',
-  'wheelchair',
-  'secureLock',
-  'flatChangingSpace',
-  'flatThreshold',
-  'shower',
-  'adultChangingTable',
-  'universalChangingTable',
-  'powerChair',
-  'truckParking',
-]);
+const keyScheme = z.enum(keySchemeValues);
 
 const conditionSchema = z
   .strictObject({
@@ -40,14 +34,14 @@ const ruleSchema = z.strictObject({
   when: z.array(conditionSchema),
   set: z
     .strictObject({
-      roomType: z.enum(['single', 'family', 'accessible', 'multi']),
-      accessType: z.enum(['public', 'customersOnly', 'staffKeyRequired']),
+      roomType: z.enum(roomTypeValues),
+      accessType: z.enum(accessTypeValues),
       keyScheme,
-      keyScope: z.enum(['facility', 'accessibleRoom']),
+      keyScope: z.enum(keyScopeValues),
       afterHoursKeyScheme: keyScheme,
       hasFee: z.boolean(),
       hoursNote: text,
-      listedAttributes: z.partialRecord(attribute, z.boolean()),
+      listedAttributes: z.partialRecord(z.enum(attributeValues), z.boolean()),
     })
     .partial(),
 });
