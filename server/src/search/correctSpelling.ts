@@ -1,10 +1,25 @@
 import type {Queryable} from '../database/pool.js';
 
-const SUGGESTIONS_PER_WORD = 3;
-const MAX_CORRECTED_QUERY_COUNT = 32;
+const SUGGESTIONS_PER_METHOD = 4;
+const MAX_CORRECTED_QUERY_COUNT = 48;
 const MAX_CORRECTABLE_WORD_COUNT = 6;
-/** A word with a digit may be a postal code, and a shorter word resembles too many others. */
-const CORRECTABLE_WORD_PATTERN = /^\p{L}{3,}$/u;
+/** A word with a digit may be a postal code, which is never matched fuzzily. */
+const CORRECTABLE_WORD_PATTERN = /^[a-z]{3,24}$/;
+const LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
+
+/** Returns each result of deleting, inserting, replacing or transposing one letter. */
+function getSingleEdits(word: string): string[] {
+  return Array.from({length: word.length + 1}, (_, index) => {
+    const head = word.slice(0, index);
+    const tail = word.slice(index);
+    return [
+      head + tail.slice(1),
+      head + tail.charAt(1) + tail.charAt(0) + tail.slice(2),
+      ...LETTERS.map(letter => head + letter + tail),
+      ...LETTERS.map(letter => head + letter + tail.slice(1)),
+    ];
+  }).flat();
+}
 
 async function getSpellings(
   database: Queryable,
@@ -15,13 +30,24 @@ async function getSpellings(
   }
   const {rows} = await database.query<{suggestion: string}>({
     name: 'suggest-place-words',
-    text: 'SELECT suggest_place_words($1, $2) AS suggestion',
-    values: [word, SUGGESTIONS_PER_WORD],
+    text: `SELECT suggest_place_words($1, string_to_array($2, ','), $3) AS suggestion`,
+    values: [word, getSingleEdits(word).join(), SUGGESTIONS_PER_METHOD],
   });
   return [...new Set([word, ...rows.map(row => row.suggestion)])];
 }
 
-/** Returns the queries that result from replacing any of `words` with a similar or longer word of a place name. */
+/** Returns each result of inserting or deleting one space between letters: "paloalto", "south bank". */
+function getSpacingVariants(words: string[]): string[][] {
+  const text = words.join(' ');
+  return [...text.matchAll(/(?<=[a-z]{2}) ?(?=[a-z]{2})/g)].map(
+    ({0: space, index}) =>
+      `${text.slice(0, index)}${space ? '' : ' '}${text.slice(index + space.length)}`.split(
+        ' ',
+      ),
+  );
+}
+
+/** Returns the queries that `words` may stand for, with similar or longer words of place names. */
 export async function correctSpelling(
   database: Queryable,
   words: string[],
@@ -41,5 +67,8 @@ export async function correctSpelling(
       )
       .slice(0, MAX_CORRECTED_QUERY_COUNT);
   }
-  return queries.filter(query => countCorrections(query) > 0);
+  return [
+    ...queries.filter(query => countCorrections(query) > 0),
+    ...getSpacingVariants(words),
+  ];
 }

@@ -69,9 +69,11 @@ const HIDE_DROPPED_PLACES_SQL = `
     )`;
 
 function toStagedRow(record: PlaceRecord) {
-  const searchNames = [record.name, ...record.alternativeNames].map(
-    normalizeText,
-  );
+  const searchNames = [
+    record.name,
+    record.name.replace(/^The /, ''),
+    ...record.alternativeNames,
+  ].map(normalizeText);
   return {
     source: record.source,
     area_key: record.areaKey,

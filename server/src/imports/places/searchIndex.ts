@@ -1,5 +1,6 @@
 import type {PoolClient} from 'pg';
 
+import {ABBREVIATIONS} from '../../search/normalizeText.js';
 import {reportStep} from '../progress.js';
 import {createLocalities} from './localities.js';
 
@@ -78,7 +79,7 @@ const INSERT_FEATURES_SQL = `
 // A name is indexed from each of its words onward, apart from short words and the last word of a street, station or
 // park ("Street", "Reserve"). Inserting in index order puts the terms of one prefix on adjacent pages.
 const INSERT_TERMS_SQL = `
-  INSERT INTO place_terms (cell, term, place_id, weight, lat, lng)
+  INSERT INTO place_terms (cell, term, place_id, weight, accepts_qualifiers, lat, lng)
   SELECT
     left(ST_GeoHash(location, 4), CASE
       WHEN importance >= ${MIN_WORLDWIDE_IMPORTANCE} THEN 0 WHEN importance >= ${MIN_REGIONAL_IMPORTANCE} THEN 3 ELSE 4
@@ -88,6 +89,7 @@ const INSERT_TERMS_SQL = `
     max(importance
       - CASE WHEN word_index > 1 THEN ${INNER_WORD_PENALTY} ELSE 0 END
       - CASE WHEN name_index > 1 THEN ${ALTERNATIVE_NAME_PENALTY} ELSE 0 END),
+    bool_or(word_index = 1 OR word_index < cardinality(words)),
     max(ST_Y(location)),
     max(ST_X(location))
   FROM new_places,
@@ -101,11 +103,16 @@ const INSERT_TERMS_SQL = `
   GROUP BY cell, term, id
   ORDER BY cell, term, id`;
 
+// $1 holds the long forms of abbreviations, which no normalized name contains.
 const UPSERT_WORDS_SQL = `
   INSERT INTO place_words (word, importance)
   SELECT word, max(importance)
-  FROM new_places, string_to_table(search_names[1], ' ') AS word
-  WHERE length(word) >= 3 AND word !~ '[0-9]'
+  FROM (
+    SELECT string_to_table(search_names[1], ' '), importance FROM new_places
+    UNION ALL
+    SELECT unnest($1::text[]), ${MIN_WORLDWIDE_IMPORTANCE}
+  ) AS words (word, importance)
+  WHERE word ~ '^[a-z]{3,}$'
   GROUP BY word
   ON CONFLICT (word) DO UPDATE SET importance = excluded.importance WHERE place_words.importance < excluded.importance`;
 
@@ -145,10 +152,10 @@ export async function rebuildSearchIndex(
     INSERT_FEATURES_SQL,
     REPLACE_PLACES_SQL,
     INSERT_TERMS_SQL,
-    UPSERT_WORDS_SQL,
   ]) {
     await client.query(statement);
   }
+  await client.query(UPSERT_WORDS_SQL, [[...ABBREVIATIONS.keys()]]);
   await client.query('ANALYZE place_terms (cell, term, place_id), place_words');
   await client.query(
     'DROP TABLE rebuilt_area, nearby_records, states, localities, new_places',
