@@ -32,3 +32,9 @@ export async function pressControl(
   const control = await screen.findByRole(role, {name});
   await act(async () => fireEvent.press(control));
 }
+
+/** Opens Restroom Detail from the map, through the pin whose label starts with `name`. */
+export async function openDetail(name = 'Laneway Library'): Promise<void> {
+  await pressControl(new RegExp(`^${name}`));
+  await pressControl('Details');
+}

@@ -62,7 +62,7 @@ export function Sheet({
       ref={modalRef}
       accessible={false}
       accessibilityLabel={null}
-      accessibilityRole={null}
+      accessibilityRole="none"
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}

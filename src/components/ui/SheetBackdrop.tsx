@@ -8,7 +8,7 @@ export function SheetBackdrop(props: BottomSheetBackdropProps) {
     <BottomSheetBackdrop
       {...props}
       accessible={false}
-      accessibilityRole={null}
+      accessibilityRole="none"
       accessibilityLabel={null}
       accessibilityHint={null}
       appearsOnIndex={0}

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useQueryClient} from '@tanstack/react-query';
 import {useAtomValue, useSetAtom} from 'jotai';
 import {useEffect, useMemo} from 'react';
@@ -16,6 +17,7 @@ const CACHE_WRITE_DELAY_MS = 400;
 
 /** Loads the visible cells, and those around the user so that Emergency need not wait for them. */
 export function useMapRestrooms(viewport: Viewport | null) {
+  const isFocused = useIsFocused();
   const queryClient = useQueryClient();
   const cacheViewedRestrooms = useSetAtom(cacheViewedRestroomsAtom);
   const positionCell = useAtomValue(positionCellAtom);
@@ -32,7 +34,7 @@ export function useMapRestrooms(viewport: Viewport | null) {
     useRestroomsInCells(cells);
 
   useEffect(() => {
-    if (!viewport || serverSnapshots.size === 0) {
+    if (!isFocused || !viewport || serverSnapshots.size === 0) {
       return;
     }
     const timeout = setTimeout(
@@ -41,7 +43,7 @@ export function useMapRestrooms(viewport: Viewport | null) {
       CACHE_WRITE_DELAY_MS,
     );
     return () => clearTimeout(timeout);
-  }, [cacheViewedRestrooms, serverSnapshots, viewport]);
+  }, [cacheViewedRestrooms, isFocused, serverSnapshots, viewport]);
 
   return {
     restrooms,

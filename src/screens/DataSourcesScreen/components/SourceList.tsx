@@ -54,12 +54,18 @@ export function SourceList() {
       />
     );
   }
-  return sources.map(({name, attribution, importedAt}) => (
+  return sources.map(({name, attribution, disclaimer, url, importedAt}) => (
     <View key={name} className="mt-3 gap-1 rounded-button bg-surface-tint p-4">
       <Text accessibilityRole="header" weight="semibold">
         {name}
       </Text>
       <Text variant="secondary">{attribution}</Text>
+      {disclaimer !== null && <Text variant="secondary">{disclaimer}</Text>}
+      {url !== null && (
+        <Text selectable color="brand" variant="secondary">
+          {url}
+        </Text>
+      )}
       <Text color="muted" variant="secondary">
         {t('sources.updated', {age: formatAge(Date.parse(importedAt), nowMs)})}
       </Text>

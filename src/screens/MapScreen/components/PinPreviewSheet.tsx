@@ -46,7 +46,7 @@ export function PinPreviewSheet({
     <BottomSheet
       enablePanDownToClose
       accessibilityLabel={null}
-      accessibilityRole={null}
+      accessibilityRole="none"
       accessible={false}
       backgroundComponent={null}
       handleComponent={null}
