@@ -1,5 +1,6 @@
 import path from 'node:path';
 
+import {getCountry} from 'countries-and-timezones';
 import {z} from 'zod';
 
 type Environment = Record<string, string | undefined>;
@@ -12,7 +13,10 @@ const commaSeparatedList = requiredText.transform(text =>
 const countryCode = z
   .string()
   .toUpperCase()
-  .regex(/^[A-Z]{2}$/, 'must be ISO 3166-1 alpha-2 codes, such as US,CA,AU');
+  .refine(
+    code => getCountry(code) !== null,
+    'must be ISO 3166-1 alpha-2 codes, such as US,CA,AU',
+  );
 
 const serverSchema = z
   .object({
