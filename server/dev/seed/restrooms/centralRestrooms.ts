@@ -29,6 +29,7 @@ export const CENTRAL_RESTROOMS: SeedRestroom[] = [
     point: hoddle(12, 100),
     roomType: 'single',
     hoursText: ALWAYS_OPEN,
+    hasFee: false,
     entranceInstructions: 'Inside the arcade, second door on the left',
     yesVotes: ACCESSIBLE_ROOM,
   },

@@ -9,7 +9,8 @@ const MAX_DESCRIBED_POSTAL_CODE_COUNT = 2;
 const CREATE_STATES_SQL = `
   CREATE TEMPORARY TABLE states AS
   SELECT DISTINCT ON (country_code, state_code)
-    country_code, state_code, name, concat_ws(' ', qualifiers, lower(abbreviation)) AS qualifiers
+    country_code, state_code, name,
+    concat_ws(' ', qualifiers, lower(coalesce(abbreviation, substring(state_code FROM '^[A-Z]+$')))) AS qualifiers
   FROM state_records state
   LEFT JOIN LATERAL (
     SELECT postal.state_code AS abbreviation
@@ -21,7 +22,7 @@ const CREATE_STATES_SQL = `
   ORDER BY country_code, state_code, source = 'geonamesPostal' DESC;
   ANALYZE states`;
 
-// An OpenStreetMap record has no state, and takes that of the nearest GeoNames record.
+// A record without a named state, such as any from OpenStreetMap, takes that of the nearest record with one.
 // match_name omits what the sources disagree on: "The Bronx", "New York City", "Mc Lean".
 const CREATE_LOCALITIES_SQL = `
   CREATE TEMPORARY TABLE localities AS
@@ -29,11 +30,13 @@ const CREATE_LOCALITIES_SQL = `
     SELECT record.*, states.name COLLATE "C" AS state_name, states.qualifiers AS state_qualifiers,
       regexp_replace(search_names[1], '^the | city$| ', '', 'g') AS match_name
     FROM nearby_records record
+    LEFT JOIN states own_state USING (country_code, state_code)
     LEFT JOIN LATERAL (
       SELECT neighbor.state_code
       FROM place_records neighbor
-      WHERE record.state_code IS NULL
+      WHERE own_state.name IS NULL AND record.country_code IN (SELECT country_code FROM states)
         AND neighbor.state_code IS NOT NULL AND NOT neighbor.is_hidden
+        AND neighbor.state_code = ANY (ARRAY(SELECT state_code FROM states WHERE country_code = record.country_code))
         AND neighbor.country_code = record.country_code
         AND neighbor.location && ST_Expand(record.location, ${MAX_STATE_DISTANCE_DEGREES})
       ORDER BY neighbor.location <-> record.location
@@ -41,7 +44,7 @@ const CREATE_LOCALITIES_SQL = `
     ) nearest ON true
     LEFT JOIN states
       ON states.country_code = record.country_code
-      AND states.state_code = coalesce(record.state_code, nearest.state_code)
+      AND states.state_code = coalesce(own_state.state_code, nearest.state_code)
     WHERE record.place_type IN ('city', 'town', 'suburb')
   ), clustered AS (
     SELECT *,
