@@ -166,6 +166,11 @@ module.exports = typescript.config(
     },
   },
   {
+    files: ['index.js', 'App.tsx', 'src/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {'import-x/no-nodejs-modules': 'error'},
+  },
+  {
     files: [`src/{${UI_DIRECTORIES.join()}}/**/*.{ts,tsx}`],
     rules: restrictImports({
       group: ['**/navigation/*'],

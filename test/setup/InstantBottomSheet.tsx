@@ -37,5 +37,5 @@ export default function InstantBottomSheet({
     openSheet();
   }, []);
 
-  return <View accessible={accessible}>{children}</View>;
+  return <View accessible={accessible ?? undefined}>{children}</View>;
 }

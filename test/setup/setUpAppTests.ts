@@ -1,12 +1,9 @@
 import '@shopify/flash-list/jestSetup';
 import 'react-native-gesture-handler/jestSetup';
 
+import {timeoutManager} from '@tanstack/react-query';
 import {configure} from '@testing-library/react-native';
-import {
-  configureReanimatedLogger,
-  ReanimatedLogLevel,
-  setUpTests,
-} from 'react-native-reanimated';
+import {setUpTests} from 'react-native-reanimated';
 
 /** Leaves room for a busy two-core machine. A passing query returns at once. */
 const QUERY_TIMEOUT_MS = 15_000;
@@ -20,6 +17,9 @@ jest.mock(
     jest.requireActual<{default: object}>(
       'react-native-safe-area-context/jest/mock',
     ).default,
+);
+jest.mock('react-native-root-toast', () =>
+  jest.requireActual<object>('./staticToast'),
 );
 
 // The modal, its stack and its portal stay real; the official mock never closes.
@@ -39,6 +39,12 @@ jest.mock('@gorhom/bottom-sheet', () => {
 });
 
 setUpTests();
-// The bottom sheet passes dependency arrays, and Reanimated warns about each.
-configureReanimatedLogger({level: ReanimatedLogLevel.error});
 configure({asyncUtilTimeout: QUERY_TIMEOUT_MS});
+
+// React Query keeps unused data for minutes, and its timers would keep Jest running.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: timer => clearTimeout(timer),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearInterval: timer => clearInterval(timer),
+});

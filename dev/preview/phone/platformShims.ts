@@ -1,4 +1,4 @@
-import {Dimensions, TextInput} from 'react-native';
+import {TextInput} from 'react-native';
 
 const DEFAULT_FONT_SIZE_PX = 16;
 const SETTINGS_VISIT_DURATION_MS = 100;
@@ -13,8 +13,8 @@ export function defineCurrentlyFocusedInput(): void {
 export function applyFontScale(fontScale: number): void {
   // Only type is sized in rem, so this scales text and nothing else.
   document.documentElement.style.fontSize = `${fontScale * DEFAULT_FONT_SIZE_PX}px`;
-  // react-native-web always reports 1, and has no setter in a browser.
-  Dimensions.get('window').fontScale = fontScale;
+  // A phone reports a new font scale as a Dimensions change.
+  window.visualViewport?.dispatchEvent(new Event('resize'));
 }
 
 /** Sends AppState through `background` and back, as a visit to the phone's settings does. */

@@ -22,11 +22,7 @@ const ACCOUNT_STORAGE_KEY = 'preview.storeAccount';
 const EMPTY_ACCOUNT: StoreAccount = {subscription: 'none', purchase: null};
 
 /** The server knows a subscriber by install id, so that goes with the entitlement. */
-const SUBSCRIBER_KEYS: StorageKey[] = [
-  'entitlement',
-  'installId',
-  'unverifiedPurchase',
-];
+const SUBSCRIBER_KEYS: StorageKey[] = ['entitlement', 'installId', 'purchase'];
 
 const accountStorage = createJSONStorage<StoreAccount>(() => localStorage);
 const readAccount = () =>

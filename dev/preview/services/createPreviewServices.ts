@@ -3,7 +3,6 @@ import type {Services} from '@/services/Services';
 
 import {
   FakeConnectivityService,
-  FakeDeviceService,
   FakeHapticsService,
   FakeHeadingService,
   FakeKeepAwakeService,
@@ -21,6 +20,7 @@ import {TimePicker} from '../phone/TimePicker';
 import {browserStorage} from './browserStorage';
 import {IndexedDbFileSystem} from './IndexedDbFileSystem';
 import {PreviewBillingService} from './PreviewBillingService';
+import {PreviewDeviceService} from './PreviewDeviceService';
 import {PreviewLocationService} from './PreviewLocationService';
 import {withSimulatedNetwork} from './simulatedNetwork';
 
@@ -35,7 +35,7 @@ export function createPreviewServices(store: ControlStore) {
     ),
     billing: new PreviewBillingService(store),
     connectivity: new FakeConnectivityService(),
-    device: new FakeDeviceService(store.getState().locale),
+    device: new PreviewDeviceService(store),
     fileSystem: new IndexedDbFileSystem(store),
     haptics: new FakeHapticsService(),
     heading: new FakeHeadingService(),
