@@ -10,7 +10,7 @@ import {KeyboardProvider} from 'react-native-keyboard-controller';
 import {createAppStore, servicesAtom} from '@/atoms/appStore';
 import {i18nAtom} from '@/atoms/localization';
 import {queryClientAtom} from '@/atoms/queryClient';
-import {AppNavigation} from '@/navigation/AppNavigation';
+import {RecoverableNavigation} from '@/navigation/RecoverableNavigation';
 import type {Services} from '@/services/Services';
 import {ServicesContext} from '@/services/ServicesContext';
 import {ThemeProvider} from '@/theme/ThemeProvider';
@@ -29,7 +29,7 @@ export function App({services}: {services: Services}) {
             <GestureHandlerRootView>
               <KeyboardProvider>
                 <ThemeProvider>
-                  <AppNavigation />
+                  <RecoverableNavigation />
                 </ThemeProvider>
               </KeyboardProvider>
             </GestureHandlerRootView>

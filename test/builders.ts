@@ -15,6 +15,7 @@ import type {
   Restroom,
 } from '@/models/apiTypes';
 import {toLngLat} from '@/models/geometry';
+import type {OfflineRegion} from '@/models/offlineRegion';
 
 export const USER_POSITION: Coordinates = {lat: -37.8174, lng: 144.966};
 
@@ -133,6 +134,22 @@ export function createPlace(overrides: Partial<Place> = {}): Place {
     countryCode: 'AU',
     lat: -37.823,
     lng: 144.998,
+    ...overrides,
+  };
+}
+
+export function createOfflineRegion(
+  overrides: Partial<OfflineRegion> = {},
+): OfflineRegion {
+  return {
+    id: createUuid(),
+    name: 'Melbourne',
+    bbox: [144.93, -37.84, 144.98, -37.79],
+    cells: [],
+    basemap: null,
+    downloadedAt: '2027-01-01T00:00:00.000Z',
+    restroomCount: 12,
+    sizeBytes: 5_000_000,
     ...overrides,
   };
 }

@@ -1,5 +1,5 @@
 import type {Profile} from '@/atoms/profile';
-import {type StorageKey} from '@/atoms/storage';
+import type {StorageKey} from '@/atoms/storage';
 import type {Coordinates, Place, Restroom} from '@/models/apiTypes';
 import type {LocationAccess} from '@/services/LocationService';
 import type {Services} from '@/services/Services';

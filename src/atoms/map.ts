@@ -1,9 +1,11 @@
 import {atom} from 'jotai';
 import * as v from 'valibot';
 
+import {getCountryCamera} from '@/models/camera';
 import {type CategoryFilter, EMPTY_CATEGORY_FILTER} from '@/models/filters';
 import type {Camera} from '@/models/geometry';
 
+import {servicesAtom} from './appStore';
 import {createPersistedAtom} from './createPersistedAtom';
 import {coordinatesSchema, roomTypeSchema} from './schemas';
 import {isSubscriberAtom} from './subscription';
@@ -12,6 +14,13 @@ export const lastCameraAtom = createPersistedAtom<Camera | null>(
   'lastCamera',
   v.nullable(v.object({center: coordinatesSchema, zoom: v.number()})),
   null,
+);
+
+/** Where a map opens before it knows anything better. */
+export const startCameraAtom = atom(
+  get =>
+    get(lastCameraAtom) ??
+    getCountryCamera(get(servicesAtom).device.getCountryCode()),
 );
 
 export const isNeedsFilterOnAtom = atom(false);

@@ -2,39 +2,67 @@ import {atom} from 'jotai';
 import * as v from 'valibot';
 
 import {
-  type OfflineRegion,
   getRegionTilePathTemplate,
+  type OfflineRegion,
+  type RegionDownload,
 } from '@/models/offlineRegion';
 import type {SavedTileSet} from '@/services/nativeViews';
 
 import {createPersistedAtom} from './createPersistedAtom';
 
-const offlineRegionSchema = v.object({
+const areaEntries = {
   id: v.string(),
-  name: v.string(),
+  name: v.nullable(v.string()),
   bbox: v.tuple([v.number(), v.number(), v.number(), v.number()]),
   cells: v.array(v.string()),
-  maxTileZoom: v.nullable(v.number()),
-  downloadedAt: v.string(),
-  restroomCount: v.number(),
-  sizeBytes: v.number(),
-});
+};
 
 /** The most recently downloaded comes first. */
 export const offlineRegionsAtom = createPersistedAtom<OfflineRegion[]>(
   'offlineRegions',
-  v.array(offlineRegionSchema),
+  v.array(
+    v.object({
+      ...areaEntries,
+      basemap: v.nullable(
+        v.object({maxZoom: v.number(), thumbnailPath: v.string()}),
+      ),
+      downloadedAt: v.string(),
+      restroomCount: v.number(),
+      sizeBytes: v.number(),
+    }),
+  ),
   [],
 );
 
+export const regionDownloadsAtom = createPersistedAtom<RegionDownload[]>(
+  'regionDownloads',
+  v.array(
+    v.object({
+      ...areaEntries,
+      estimatedBytes: v.number(),
+      replacedRegionId: v.nullable(v.string()),
+    }),
+  ),
+  [],
+);
+
+/** A refresh shares the slot of the region that it replaces. */
+export const usedRegionSlotCountAtom = atom(
+  get =>
+    get(offlineRegionsAtom).length +
+    get(regionDownloadsAtom).filter(
+      download => download.replacedRegionId === null,
+    ).length,
+);
+
 export const savedTileSetsAtom = atom((get): SavedTileSet[] =>
-  get(offlineRegionsAtom).flatMap(({id, bbox, maxTileZoom}) =>
-    maxTileZoom === null
-      ? []
-      : {
+  get(offlineRegionsAtom).flatMap(({id, bbox, basemap}) =>
+    basemap
+      ? {
           pathTemplate: getRegionTilePathTemplate(id),
           bounds: bbox,
-          maxZoom: maxTileZoom,
-        },
+          maxZoom: basemap.maxZoom,
+        }
+      : [],
   ),
 );

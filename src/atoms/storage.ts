@@ -16,12 +16,12 @@ export type StorageKey =
   | 'offlineRegions'
   | 'ownConfirmations'
   | 'profile'
+  | 'purchase'
   | 'recentSearches'
   | 'regionDownloads'
   | 'restroomCache'
   | 'storageVersion'
-  | 'unitSystem'
-  | 'unverifiedPurchase';
+  | 'unitSystem';
 
 type Migration = (storage: StorageService) => void;
 

@@ -18,6 +18,7 @@ const DISTANCE_UNITS = {
     metersPerLong: 1609.344,
   },
 } as const;
+const BYTES_PER_MEGABYTE = 1_000_000;
 const SHORT_UNIT_STEP = 10;
 const SHORT_UNIT_LIMIT = 1000;
 
@@ -66,6 +67,11 @@ export function createFormatters({
         });
   }
 
+  /** The number alone, since a message may give two sizes one unit. */
+  function formatMegabytes(bytes: number): string {
+    return formatNumber(Math.ceil((bytes / BYTES_PER_MEGABYTE) * 10) / 10);
+  }
+
   function formatDuration(seconds: number): string {
     const totalMinutes = Math.max(1, Math.round(seconds / 60));
     const hours = Math.floor(totalMinutes / MINUTES_PER_HOUR);
@@ -95,6 +101,14 @@ export function createFormatters({
     return formatTimeOfDay(time.hour() * MINUTES_PER_HOUR + time.minute());
   }
 
+  function formatDate(timestampMs: number): string {
+    return new Intl.DateTimeFormat(language, {
+      day: 'numeric',
+      month: 'long',
+      year: 'numeric',
+    }).format(timestampMs);
+  }
+
   function formatWeekday(day: number, length: 'short' | 'long'): string {
     // 1 January 2023 was a Sunday, which is day 0.
     return weekdayFormats[length].format(Date.UTC(2023, 0, 1 + day));
@@ -114,9 +128,10 @@ export function createFormatters({
   return {
     formatAge,
     formatClockTime,
+    formatDate,
     formatDistance,
     formatDuration,
-    formatNumber,
+    formatMegabytes,
     formatShortTimeOfDay,
     formatTimeOfDay,
     formatWeekday,

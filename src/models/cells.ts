@@ -44,6 +44,18 @@ export function getCellsInBounds(
     .sort();
 }
 
+/** `bounds`, extended to the edges of the cells that it touches. */
+export function expandToCells([west, south, east, north]: Bounds): Bounds {
+  const getCellStart = (degrees: number) =>
+    Math.floor(degrees / CELL_SIZE_DEGREES) * CELL_SIZE_DEGREES;
+  return [
+    getCellStart(west),
+    getCellStart(south),
+    getCellStart(east) + CELL_SIZE_DEGREES,
+    getCellStart(north) + CELL_SIZE_DEGREES,
+  ];
+}
+
 /** `cell` and its eight neighbors, sorted. */
 export function getSurroundingCells(cell: string): string[] {
   return [cell, ...ngeohash.neighbors(cell)].sort();

@@ -1,5 +1,10 @@
 import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
-import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {
+  DefaultTheme,
+  type InitialState,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import {useMemo} from 'react';
 import {RootSiblingParent} from 'react-native-root-siblings';
 
@@ -10,7 +15,8 @@ import {useTheme} from '@/theme/useTheme';
 import {BackgroundTasks} from './BackgroundTasks';
 import {RootStackNavigator} from './RootStackNavigator';
 
-export function AppNavigation() {
+export function AppNavigation({initialState}: {initialState?: InitialState}) {
+  const navigationRef = useNavigationContainerRef();
   const {colorScheme, colors} = useTheme();
   const theme = useMemo(
     () => ({
@@ -20,9 +26,18 @@ export function AppNavigation() {
     }),
     [colorScheme, colors],
   );
+
+  // After a crash, Emergency can be the only screen, with nothing to go back to.
+  const openMap = () => navigationRef.resetRoot({routes: [{name: 'Map'}]});
+
   // Quick-hide is outermost, so that it also covers sheets and toasts.
   return (
-    <NavigationContainer documentTitle={{enabled: false}} theme={theme}>
+    <NavigationContainer
+      ref={navigationRef}
+      initialState={initialState}
+      onUnhandledAction={initialState && openMap}
+      documentTitle={{enabled: false}}
+      theme={theme}>
       <QuickHideLayer>
         <RootSiblingParent>
           <BottomSheetModalProvider>

@@ -8,8 +8,9 @@ import {useQuickAction} from '@/hooks/useQuickAction';
 export function BackgroundTasks() {
   useAppSwitcherCover();
   useConnectivityMonitor();
-  useContributionSync();
+  // The store check starts first, so that queued confirmations get a renewal's weight.
   useEntitlementSync();
+  useContributionSync();
   useQuickAction();
   return null;
 }

@@ -4,10 +4,7 @@ import {useTranslation} from 'react-i18next';
 
 import {RevealButton} from '@/components/discretion/RevealButton';
 import {Button} from '@/components/ui/Button';
-import {Screen} from '@/components/ui/Screen';
-import {ScreenBody} from '@/components/ui/ScreenBody';
-import {ScreenFooter} from '@/components/ui/ScreenFooter';
-import {ScreenHeader} from '@/components/ui/ScreenHeader';
+import {Page} from '@/components/ui/Page';
 import {Text} from '@/components/ui/Text';
 import {useReveal} from '@/hooks/useReveal';
 
@@ -24,15 +21,11 @@ export function ProfileEditorPage({section, children}: ProfileEditorPageProps) {
   const navigation = useNavigation();
   const {isRevealed, reveal} = useReveal();
   return (
-    <Screen>
-      <ScreenHeader title={t(`${section}.screenTitle`)} />
-      <ScreenBody>
-        <Text color="muted">{t(`${section}.explanation`)}</Text>
-        {isRevealed ? children : <RevealButton onPress={reveal} />}
-      </ScreenBody>
-      <ScreenFooter>
-        <Button label={t('common:done')} onPress={navigation.goBack} />
-      </ScreenFooter>
-    </Screen>
+    <Page
+      footer={<Button label={t('common:done')} onPress={navigation.goBack} />}
+      title={t(`${section}.screenTitle`)}>
+      <Text color="muted">{t(`${section}.explanation`)}</Text>
+      {isRevealed ? children : <RevealButton onPress={reveal} />}
+    </Page>
   );
 }

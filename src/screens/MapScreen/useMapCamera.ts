@@ -2,14 +2,13 @@ import {useAtomValue, useStore} from 'jotai';
 import {useCallback, useEffect, useRef, useState} from 'react';
 
 import {positionAtom, positionCellAtom} from '@/atoms/location';
-import {lastCameraAtom} from '@/atoms/map';
+import {lastCameraAtom, startCameraAtom} from '@/atoms/map';
 import {recentSearchesAtom} from '@/atoms/recentSearches';
 import {useLocationAccess} from '@/hooks/useLocationAccess';
 import type {Coordinates, Place} from '@/models/apiTypes';
-import {STREET_ZOOM, getCountryCamera, getPlaceCamera} from '@/models/camera';
+import {STREET_ZOOM, getPlaceCamera} from '@/models/camera';
 import {type Viewport, toCoordinates} from '@/models/geometry';
 import {isLocationGranted} from '@/services/LocationService';
-import {useServices} from '@/services/ServicesContext';
 import type {MapHandle} from '@/services/nativeViews';
 
 /**
@@ -18,13 +17,9 @@ import type {MapHandle} from '@/services/nativeViews';
  */
 export function useMapCamera(searchedPlace: Place | undefined) {
   const store = useStore();
-  const {device} = useServices();
   const mapRef = useRef<MapHandle>(null);
   const isUserControlledRef = useRef(false);
-  const [initialCamera] = useState(
-    () =>
-      store.get(lastCameraAtom) ?? getCountryCamera(device.getCountryCode()),
-  );
+  const [initialCamera] = useState(() => store.get(startCameraAtom));
   const [viewport, setViewport] = useState<Viewport | null>(null);
   const isMapReady = viewport !== null;
   const positionCell = useAtomValue(positionCellAtom);
