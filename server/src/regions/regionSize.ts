@@ -1,37 +1,44 @@
-import PQueue from 'p-queue';
-
 import type {TileCoordinate} from '../apiTypes.js';
+import {readBatches} from '../imports/batches.js';
 import type {TileService} from '../tiles/tileService.js';
 
-const MAX_SAMPLE_SIZE = 32;
-const SAMPLE_CONCURRENCY = 4;
-/** Multiples of this spread evenly over 0 to 1, so samples cannot line up with a row of tiles. */
+const MAX_SAMPLE_SIZE = 34;
+const SAMPLE_BATCH_SIZE = 6;
+/** A busy server answers from a smaller sample, well within the app's request timeout. */
+const SAMPLING_TIMEOUT_MS = 3000;
+/** The fractional parts of its multiples cover 0 to 1 evenly, however few are taken. */
 const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
 
-/** Takes one tile from each equal stratum of the list, and the same ones on every call. */
 function sampleTiles(tiles: TileCoordinate[]): TileCoordinate[] {
-  if (tiles.length <= MAX_SAMPLE_SIZE) {
-    return tiles;
-  }
-  const stratumSize = tiles.length / MAX_SAMPLE_SIZE;
-  const indexes = Array.from({length: MAX_SAMPLE_SIZE}, (_, stratum) =>
-    Math.floor((stratum + (((stratum + 1) * GOLDEN_RATIO) % 1)) * stratumSize),
+  const indexes = Array.from({length: MAX_SAMPLE_SIZE}, (_, sampleIndex) =>
+    Math.floor((((sampleIndex + 1) * GOLDEN_RATIO) % 1) * tiles.length),
   );
-  return tiles.filter((_, index) => indexes.includes(index));
+  return [...new Set(indexes)].flatMap(index => tiles[index] ?? []);
 }
 
 /** Extrapolates from a drawn sample, which stays cached for the download. */
 export async function estimateTileBytes(
-  tileService: TileService,
+  tileService: Pick<TileService, 'getTile'>,
   tiles: TileCoordinate[],
 ): Promise<number> {
   if (tiles.length === 0) {
     return 0;
   }
-  const pngs = await new PQueue({concurrency: SAMPLE_CONCURRENCY}).addAll(
-    sampleTiles(tiles).map(tile => () => tileService.getTile('light', tile)),
-    {throwOnTimeout: true},
-  );
+  const deadline = performance.now() + SAMPLING_TIMEOUT_MS;
+  const pngs: Buffer[] = [];
+  for await (const batch of readBatches(
+    sampleTiles(tiles),
+    SAMPLE_BATCH_SIZE,
+  )) {
+    pngs.push(
+      ...(await Promise.all(
+        batch.map(tile => tileService.getTile('light', tile)),
+      )),
+    );
+    if (performance.now() > deadline) {
+      break;
+    }
+  }
   const sampleBytes = pngs.reduce((total, png) => total + png.length, 0);
   return Math.round((sampleBytes * tiles.length) / pngs.length);
 }

@@ -26,9 +26,9 @@ export const LAYER_MIN_ZOOMS = {
   // Input of the sea builder; above the maximum zoom, so it is never drawn.
   coastline: 99,
 
-  cityName: 4,
-  townName: 9,
-  suburbName: 12,
+  cityName: 5,
+  townName: 10,
+  suburbName: 11,
   neighbourhoodName: 14,
   stationName: 15,
   waterName: 10,

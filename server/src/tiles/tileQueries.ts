@@ -3,19 +3,21 @@ import type {Pool, QueryResultRow} from 'pg';
 import type {TileCoordinate} from '../apiTypes.js';
 import {withTransaction} from '../database/pool.js';
 import type {Layer} from './layers.js';
+import {getMaxLineWidth} from './rendering/lineWidths.js';
 import {
   getMetersPerPoint,
   getTileOrigin,
+  PATH_OFFSET_POINTS,
   TILE_SIZE_POINTS,
 } from './tileGrid.js';
 
-/** More than half the widest stroke, so that a road just outside a tile still paints into it. */
-const SHAPE_MARGIN_POINTS = 32;
+/** How far casings and antialiasing reach outside a line's width. */
+const STROKE_OVERFLOW_POINTS = 2;
 const SHAPE_TOLERANCE_POINTS = 0.2;
 /** How far a street may bend away from the straight label on it. */
 const LABEL_TOLERANCE_POINTS = 2.5;
 
-/** `paths` has one SVG path per line, in points from the tile's top left corner. */
+/** `paths` has one SVG path per line, in points from the tile's top left corner plus PATH_OFFSET_POINTS. */
 export type TileShapes = {layer: Layer; isBridge: boolean; paths: string};
 
 /** `positions` are in points from the top left corner of the queried area. */
@@ -83,14 +85,15 @@ export function findTileShapes(
     {
       origin: tile,
       sizePoints: TILE_SIZE_POINTS,
-      marginPoints: SHAPE_MARGIN_POINTS,
+      marginPoints: getMaxLineWidth(tile.z) / 2 + STROKE_OVERFLOW_POINTS,
     },
     // DISTINCT drops the copies held by overlapping regions. ST_AsSVG negates y.
     `SELECT layer, is_bridge AS "isBridge", string_agg(DISTINCT path COLLATE "C", E'\\n' ORDER BY path COLLATE "C") AS paths
-     FROM features, ST_AsSVG(ST_TransScale(ST_Simplify(geometry, $7 * $1), -$2, -$3, 1 / $1, 1 / $1), 0, 1) path
+     FROM features,
+       ST_AsSVG(ST_TransScale(ST_Simplify(geometry, $7 * $1), $8 * $1 - $2, -($8 * $1 + $3), 1 / $1, 1 / $1), 0, 1) path
      WHERE ST_Dimension(geometry) > 0 AND path <> ''
      GROUP BY layer, is_bridge`,
-    [SHAPE_TOLERANCE_POINTS],
+    [SHAPE_TOLERANCE_POINTS, PATH_OFFSET_POINTS],
   );
 }
 

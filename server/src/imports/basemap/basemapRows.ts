@@ -10,6 +10,12 @@ const AREA_LABEL_LAYERS: Partial<Record<Layer, Layer>> = {
   building: 'buildingName',
 };
 
+/** A place of this size appears one zoom earlier, and so outranks the other labels of its layer. */
+const LARGE_PLACE_POPULATIONS: Partial<Record<Layer, number>> = {
+  cityName: 600_000,
+  townName: 30_000,
+};
+
 type BasemapRow = {
   osmId: string;
   layer: Layer;
@@ -25,10 +31,13 @@ function createRow(
   layer: Layer,
   name?: string,
 ): BasemapRow {
+  const isLargePlace =
+    Number(feature.properties.population) >=
+    (LARGE_PLACE_POPULATIONS[layer] ?? Infinity);
   return {
     osmId: feature.id,
     layer,
-    minZoom: LAYER_MIN_ZOOMS[layer],
+    minZoom: LAYER_MIN_ZOOMS[layer] - (isLargePlace ? 1 : 0),
     isBridge: (feature.properties.bridge ?? 'no') !== 'no',
     name: name ?? null,
     geometry: feature.geometry,
@@ -52,7 +61,11 @@ function getAreaRows(feature: OsmFeature): BasemapRow[] {
 export function getBasemapRows(feature: OsmFeature): BasemapRow[] {
   const {geometry, properties: tags} = feature;
   if (geometry.type === 'Polygon' || geometry.type === 'MultiPolygon') {
-    return getAreaRows(feature);
+    const stationRows =
+      getPointLayer(tags) === 'stationName'
+        ? [createRow(feature, 'stationName', tags.name)]
+        : [];
+    return [...getAreaRows(feature), ...stationRows];
   }
   const layer =
     geometry.type === 'Point' ? getPointLayer(tags) : getLineLayer(tags);

@@ -62,6 +62,7 @@ export const BASEMAP_FILTERS = [
   ...createFilters('n', POINT_RULES),
   ...createFilters('w', LINE_RULES),
   ...createFilters('a', AREA_RULES),
+  'a/railway=station',
   'w/natural=coastline',
 ];
 

@@ -1,3 +1,5 @@
+import {Readable} from 'node:stream';
+
 import type {PoolClient} from 'pg';
 
 import {getMetersPerPoint} from '../../tiles/tileGrid.js';
@@ -73,7 +75,12 @@ export async function loadBasemap({
     region.id,
   ]);
   let featureCount = 0;
-  for await (const batch of readBatches(features)) {
+  // The stream reads the next batch while PostgreSQL inserts the current one.
+  const batches: AsyncIterable<OsmFeature[]> = Readable.from(
+    readBatches(features),
+    {highWaterMark: 1},
+  );
+  for await (const batch of batches) {
     featureCount += await insertFeatures(client, region.id, batch);
   }
   await client.query('ANALYZE basemap_features');

@@ -12,7 +12,9 @@ import {abbreviateStreetName} from './labelText.js';
 
 const GAP_POINTS = 8;
 const REPEAT_DISTANCE_POINTS = 300;
-const CANDIDATE_STEP_POINTS = 16;
+const CANDIDATE_STEP_POINTS = 20;
+/** A street that its name would nearly cover is labelled at a deeper zoom. */
+const MIN_LINE_TO_LABEL_RATIO = 1.6;
 /** The clearance from a block's edge along the street, where the next block may repeat the name. */
 const EDGE_CLEARANCE_POINTS = 48;
 
@@ -48,7 +50,12 @@ function* generateCandidates({
   const text = abbreviateStreetName(name);
   const width = measureTextWidth(text, style);
   const label = {textLines: [text], style, width, height: getLineHeight(style)};
-  for (const {centerX, centerY, length, angle} of getSegments(positions)) {
+  const segments = getSegments(positions);
+  const lineLength = segments.reduce((total, {length}) => total + length, 0);
+  if (lineLength < width * MIN_LINE_TO_LABEL_RATIO) {
+    return;
+  }
+  for (const {centerX, centerY, length, angle} of segments) {
     for (
       let distance = 0;
       distance <= (length - width) / 2;

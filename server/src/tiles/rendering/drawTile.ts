@@ -1,11 +1,16 @@
-import {Path2D, type SKRSContext2D} from '@napi-rs/canvas';
+import {createCanvas, Path2D, type SKRSContext2D} from '@napi-rs/canvas';
 
 import type {TileStyle} from '../../apiTypes.js';
 import {getFont} from '../labels/fonts.js';
 import type {Label} from '../labels/label.js';
 import {getLineHeight} from '../labels/labelStyles.js';
 import type {Layer} from '../layers.js';
-import {PIXELS_PER_POINT, TILE_SIZE_POINTS} from '../tileGrid.js';
+import {
+  PATH_OFFSET_POINTS,
+  PIXELS_PER_POINT,
+  TILE_SIZE_PIXELS,
+  TILE_SIZE_POINTS,
+} from '../tileGrid.js';
 import type {TileShapes} from '../tileQueries.js';
 import {getLineWidth, type LineLayer} from './lineWidths.js';
 import {MAP_COLORS} from './mapColors.js';
@@ -30,12 +35,21 @@ const ROAD_LAYERS: LineLayer[] = [
   'motorway',
 ];
 const MAX_CASING_POINTS = 0.8;
-const CASING_TO_WIDTH_RATIO = 0.3;
+const CASING_TO_WIDTH_RATIO = 0.4;
+/** A thinner road's fill and casing would blend into the land colour, so it is one plain line. */
+const MIN_CASED_ROAD_POINTS = 0.7;
 /** An outline in the fill colour covers the antialiasing gaps between the pieces of a subdivided area. */
 const AREA_OUTLINE_POINTS = 0.8;
 const BUILDING_OUTLINE_POINTS = 0.5;
 const BUILDING_OUTLINE_MIN_ZOOM = 17;
 const HALO_POINTS = 1.25;
+/** Skia antialiases a shape differently when the canvas clips it, so the canvas extends past the tile. */
+const CANVAS_MARGIN_PIXELS = 256;
+const CANVAS_SIZE_PIXELS = TILE_SIZE_PIXELS + 2 * CANVAS_MARGIN_PIXELS;
+/** Keeps coordinates off Skia's subpixel boundaries, where rounding would depend on the position in the tile. */
+const ROUNDING_BIAS_PIXELS = 2 ** -10;
+
+const canvas = createCanvas(CANVAS_SIZE_PIXELS, CANVAS_SIZE_PIXELS);
 
 function getPaths(
   {shapes}: TileContent,
@@ -109,9 +123,15 @@ function drawRoads(
     paths: getPaths(content, layer, isBridge),
     width: getLineWidth(layer, content.zoom),
   }));
+  const casedRoads = roads.filter(road => road.width >= MIN_CASED_ROAD_POINTS);
+  for (const road of roads.filter(
+    candidate => !casedRoads.includes(candidate),
+  )) {
+    strokePaths(context, road.paths, colors.rail, road.width);
+  }
   // A round cap on a bridge's casing would cross the road that leads onto it.
   context.lineCap = isBridge ? 'butt' : 'round';
-  for (const {paths, width} of roads) {
+  for (const {paths, width} of casedRoads) {
     const casingWidth = Math.min(
       MAX_CASING_POINTS,
       width * CASING_TO_WIDTH_RATIO,
@@ -119,7 +139,7 @@ function drawRoads(
     strokePaths(context, paths, colors.casing, width + 2 * casingWidth);
   }
   context.lineCap = 'round';
-  for (const {paths, width} of roads) {
+  for (const {paths, width} of casedRoads) {
     strokePaths(context, paths, colors.road, width);
   }
 }
@@ -148,15 +168,27 @@ function drawLabels(context: SKRSContext2D, content: TileContent) {
   }
 }
 
-export function drawTile(context: SKRSContext2D, content: TileContent): void {
+/** Returns the tile's RGBA pixels. */
+export function drawTile(content: TileContent): Uint8ClampedArray {
+  const context = canvas.getContext('2d');
   context.reset();
+  context.translate(CANVAS_MARGIN_PIXELS, CANVAS_MARGIN_PIXELS);
+  context.translate(ROUNDING_BIAS_PIXELS, ROUNDING_BIAS_PIXELS);
   context.scale(PIXELS_PER_POINT, PIXELS_PER_POINT);
   context.lineJoin = 'round';
   context.lineCap = 'round';
   context.fillStyle = MAP_COLORS[content.style].land;
   context.fillRect(0, 0, TILE_SIZE_POINTS, TILE_SIZE_POINTS);
+  context.translate(-PATH_OFFSET_POINTS, -PATH_OFFSET_POINTS);
   drawGround(context, content);
   drawRoads(context, content, false);
   drawRoads(context, content, true);
+  context.translate(PATH_OFFSET_POINTS, PATH_OFFSET_POINTS);
   drawLabels(context, content);
+  return context.getImageData(
+    CANVAS_MARGIN_PIXELS,
+    CANVAS_MARGIN_PIXELS,
+    TILE_SIZE_PIXELS,
+    TILE_SIZE_PIXELS,
+  ).data;
 }

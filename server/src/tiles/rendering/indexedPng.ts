@@ -62,7 +62,7 @@ function createPalette(colors: MapColors): Rgb[] {
 
 function findNearestIndex(
   palette: Rgb[],
-  [red = 0, green = 0, blue = 0]: Uint8Array,
+  [red = 0, green = 0, blue = 0]: Uint8ClampedArray,
 ): number {
   const distances = palette.map(
     color =>
@@ -100,11 +100,12 @@ export function createPngEncoder(colors: MapColors) {
   // Holds the palette index plus 1; 0 means not yet computed.
   const lookupTable = new Uint8Array(RGB_VALUE_COUNT);
 
-  return function encodePng(pixels: Buffer): Uint8Array {
+  return function encodePng(pixels: Uint8ClampedArray): Uint8Array {
+    const pixelView = new DataView(pixels.buffer, pixels.byteOffset);
     const indices = new Uint8Array(TILE_SIZE_PIXELS ** 2);
     for (let pixelIndex = 0; pixelIndex < indices.length; pixelIndex++) {
       const offset = pixelIndex * 4;
-      const rgb = pixels.readUIntBE(offset, 3);
+      const rgb = pixelView.getUint32(offset) >>> 8;
       lookupTable[rgb] ||=
         findNearestIndex(palette, pixels.subarray(offset)) + 1;
       indices[pixelIndex] = lookupTable[rgb] - 1;
