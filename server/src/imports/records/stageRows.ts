@@ -7,6 +7,8 @@ import {type ImportCounts, recordSkippedRow} from '../importCounts.js';
 import type {RowContent, SourceRow} from './sourceRow.js';
 
 const MAX_EXTERNAL_ID_LENGTH = 500;
+// Small enough for a batch to be garbage-collected from V8's young generation.
+const STAGING_BATCH_SIZE = 500;
 
 type ValidatedContent =
   | {status: 'active' | 'closed'; fields: SourceRecordFields}
@@ -45,7 +47,7 @@ function validateRow(
     const reason = `outside SUPPORTED_COUNTRIES (${supportedCountries.join()})`;
     return {status: 'excluded', reason};
   }
-  return {status: row.status, fields: {...position, ...row.fields}};
+  return {status: row.status, fields: Object.assign(position, row.fields)};
 }
 
 /** PostgreSQL cannot store U+0000 in text or jsonb. */
@@ -59,7 +61,7 @@ async function stageFile(
   counts: ImportCounts,
 ): Promise<void> {
   const lastIdByArea = new Map<string, string>();
-  for await (const batch of readBatches(rows)) {
+  for await (const batch of readBatches(rows, STAGING_BATCH_SIZE)) {
     const stagedRows = batch.flatMap(row => {
       const {area, location} = row;
       const externalId = row.externalId.slice(0, MAX_EXTERNAL_ID_LENGTH);
@@ -71,7 +73,7 @@ async function stageFile(
       }
       return content.status === 'excluded'
         ? []
-        : [{...content, externalId, area, location}];
+        : [{externalId, area, location, ...content}];
     });
     await client.query(
       `INSERT INTO staged_rows (external_id, area, location, status, fields)

@@ -36,7 +36,7 @@ async function* readSourceRows(
         ? format.mapRow(row)
         : {status: 'invalid', reason: row.parseError};
     const location = locationPrefix + row.location;
-    yield {...content, ...format.identifyRow(row), location};
+    yield {location, ...format.identifyRow(row), ...content};
   }
 }
 

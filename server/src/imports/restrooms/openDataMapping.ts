@@ -12,7 +12,11 @@ import {
 } from '../../generated/api.js';
 import {ImportError} from '../ImportError.js';
 
-const text = z.string().trim().min(1);
+const text = z
+  .string()
+  .trim()
+  .min(1)
+  .refine(value => !value.includes('\0'), 'Text must not contain U+0000');
 const columnList = z.union([
   text.transform(name => [name]),
   z.array(text).min(1),

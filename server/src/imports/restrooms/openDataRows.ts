@@ -110,7 +110,10 @@ export function mapOpenDataRow(
   }
   const point = getPoint(row, columns);
   if (point === undefined) {
-    return {status: 'invalid', reason: 'geometry is not a point or an area'};
+    return {
+      status: 'invalid',
+      reason: 'geometry must be a point or an area with numeric coordinates',
+    };
   }
   const ruleFields = applyRules(row, mapping.rules);
   const name = getName(row, columns);

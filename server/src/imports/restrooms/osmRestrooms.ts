@@ -38,8 +38,8 @@ async function* readSourceRows(
     const identity = {externalId: id, location: id, area};
     const reason = getExclusionReason(tags);
     yield reason === undefined
-      ? {...identity, status: 'active', point, fields: mapRestroomTags(tags)}
-      : {...identity, status: 'excluded', reason};
+      ? {status: 'active', point, fields: mapRestroomTags(tags), ...identity}
+      : {status: 'excluded', reason, ...identity};
   }
 }
 
