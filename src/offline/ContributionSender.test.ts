@@ -1,6 +1,5 @@
 import {EMPTY_CONTRIBUTION_STATE} from '@/models/contributions';
 
-import {createProblemError} from '../../dev/fakes/api/createProblemError';
 import type {Fault} from '../../dev/fakes/api/FakeNetwork';
 import {FakeApiClient} from '../../dev/fakes/FakeApiClient';
 import {

@@ -1,5 +1,6 @@
 import {
   type NavigationAction,
+  StackActions,
   useNavigation,
   usePreventRemove,
 } from '@react-navigation/native';
@@ -55,7 +56,8 @@ export function useContributionForm({
   const completeForm = useEffectEvent(() => {
     haptics.playCue('success');
     showToast(status === 'accepted' ? acceptedMessage : t('form.queued'));
-    navigation.goBack();
+    // Without a target the stack pops its top screen, which the quick action may have made Emergency.
+    navigation.dispatch(({key}) => ({...StackActions.pop(), target: key}));
   });
   useEffect(() => {
     if (isComplete) {

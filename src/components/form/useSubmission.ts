@@ -79,8 +79,10 @@ export function useSubmission(): Submission {
       setIsSubmitted(true);
     },
     clearRefusal: () => {
-      setIsSubmitted(false);
-      updateState(current => dismissRefusal(current, contributionId));
+      if (refusal) {
+        setIsSubmitted(false);
+        updateState(current => dismissRefusal(current, contributionId));
+      }
     },
   };
 }

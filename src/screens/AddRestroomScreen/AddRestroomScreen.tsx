@@ -39,7 +39,11 @@ export function AddRestroomScreen({route}: ScreenProps<'AddRestroom'>) {
             onSubmit={submitRestroom}
           />
         }>
-        <PositionField control={control} nearbyRestrooms={nearbyRestrooms} />
+        <PositionField
+          control={control}
+          nearbyRestrooms={nearbyRestrooms}
+          onPinMove={form.clearRefusal}
+        />
         {duplicate && <DuplicateNotice restroom={duplicate} />}
         <NameField control={control} />
         <ConcealedFields>

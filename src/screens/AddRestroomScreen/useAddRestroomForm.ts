@@ -54,9 +54,7 @@ export function useAddRestroomForm(droppedPin: Coordinates | null) {
 
   function closeDuplicatePrompt(): void {
     setIsLocalPromptOpen(false);
-    if (serverDuplicate) {
-      form.clearRefusal();
-    }
+    form.clearRefusal();
   }
 
   function openDuplicate(restroom: Restroom): void {

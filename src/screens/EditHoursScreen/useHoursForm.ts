@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useAtomValue} from 'jotai';
 import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -38,6 +39,7 @@ function useInitialValues({id, hours}: Restroom): HoursValues {
 
 export function useHoursForm(restroom: Restroom) {
   const {t} = useTranslation('hours');
+  const navigation = useNavigation();
   const {formatWeekday} = useFormatters();
   const {runIfSubscriber} = usePlusGate();
   const {control, formState, handleSubmit} = useForm<HoursValues>({
@@ -72,12 +74,17 @@ export function useHoursForm(restroom: Restroom) {
     name: 'schedule',
     rules: {validate: validateSchedule},
   });
-  const queueHours = handleSubmit(({isAlwaysOpen, schedule}) =>
+  const queueHours = handleSubmit(({isAlwaysOpen, schedule}) => {
+    // An edit outranks every later import, so unchanged hours are not sent.
+    if (!formState.isDirty) {
+      navigation.goBack();
+      return;
+    }
     form.submitContribution(restroom, {
       kind: 'hours',
       days: toHoursRanges(isAlwaysOpen ? ALWAYS_OPEN_SCHEDULE : schedule),
-    }),
-  );
+    });
+  });
 
   return {
     form,

@@ -26,9 +26,14 @@ const PIN_SIZE_PT = 44;
 interface PositionFieldProps {
   control: Control<AddRestroomValues>;
   nearbyRestrooms: readonly Restroom[];
+  onPinMove: () => void;
 }
 
-export function PositionField({control, nearbyRestrooms}: PositionFieldProps) {
+export function PositionField({
+  control,
+  nearbyRestrooms,
+  onPinMove,
+}: PositionFieldProps) {
   const {t} = useTranslation('contributions', {keyPrefix: 'add'});
   const needs = useAtomValue(needsAtom);
   const mapRef = useRef<MapHandle>(null);
@@ -40,7 +45,10 @@ export function PositionField({control, nearbyRestrooms}: PositionFieldProps) {
   const {isLocating, isZoomedOut, locateUser, mapProps} = usePinPlacement(
     mapRef,
     field.value,
-    field.onChange,
+    position => {
+      field.onChange(position);
+      onPinMove();
+    },
   );
   return (
     <View>

@@ -1,9 +1,10 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 
 import {FieldError} from '@/components/form/FieldError';
 import {Text} from '@/components/ui/Text';
+import {useIsLargeText} from '@/hooks/useIsLargeText';
 import {
   canBeOvernight,
   type Period,
@@ -15,6 +16,8 @@ import {joinForSpeech} from '@/utils/joinText';
 import {InlineSwitch} from './InlineSwitch';
 import {ScheduleLine} from './ScheduleLine';
 import {TimeField} from './TimeField';
+
+const MIN_ONE_LINE_WIDTH_PT = 360;
 
 interface PeriodFieldsProps {
   /** Names the period for screen readers and the time picker. */
@@ -35,16 +38,18 @@ export function PeriodFields({
   onChange,
 }: PeriodFieldsProps) {
   const {t} = useTranslation('hours');
+  const {width} = useWindowDimensions();
+  const isStacked = useIsLargeText() || width < MIN_ONE_LINE_WIDTH_PT;
   return (
     <View>
-      <ScheduleLine leading={leading} trailing={trailing}>
+      <ScheduleLine isStacked={isStacked} leading={leading} trailing={trailing}>
         <TimeField
           isInvalid={error === 'overlap'}
           label={t('opens', {day: periodName})}
           time={period.open}
           onChange={time => onChange(setPeriodTime(period, 'open', time))}
         />
-        <View className="mx-1.5 h-px w-2 bg-foreground" />
+        <View className="mx-1 h-px w-2 bg-foreground" />
         <TimeField
           isInvalid={error !== undefined}
           label={t('closes', {day: periodName})}

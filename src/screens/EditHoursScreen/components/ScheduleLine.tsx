@@ -1,3 +1,4 @@
+import {clsx} from 'clsx';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
@@ -6,18 +7,34 @@ interface ScheduleLineProps {
   leading?: ReactNode;
   /** An icon button. */
   trailing: ReactNode;
+  /** Gives `children` a row of their own. */
+  isStacked?: boolean;
   children: ReactNode;
 }
 
-/** On a narrow screen or with large text, `children` and `trailing` move under `leading`. */
-export function ScheduleLine({leading, trailing, children}: ScheduleLineProps) {
+export function ScheduleLine({
+  leading,
+  trailing,
+  isStacked,
+  children,
+}: ScheduleLineProps) {
+  const content = (
+    <View
+      className={clsx(
+        'flex-row items-center justify-end',
+        !isStacked && 'ml-2.5 flex-1',
+      )}>
+      {children}
+    </View>
+  );
   return (
-    <View className="-mr-3 flex-row flex-wrap items-center gap-x-3">
-      <View className="min-w-25">{leading}</View>
-      <View className="max-w-full grow flex-row items-center justify-end">
-        {children}
+    <View>
+      <View className="-mr-3.5 flex-row items-center justify-between">
+        <View className="min-w-24">{leading}</View>
+        {!isStacked && content}
         {trailing}
       </View>
+      {isStacked && content}
     </View>
   );
 }

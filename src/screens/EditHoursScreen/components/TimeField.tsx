@@ -29,7 +29,7 @@ export function TimeField({label, time, isInvalid, onChange}: TimeFieldProps) {
       <Touchable
         accessibilityLabel={joinForSpeech([label, timeText])}
         className={clsx(
-          'min-h-12 min-w-22 shrink grow items-center justify-center rounded-control px-1.5',
+          'min-h-12 flex-1 items-center justify-center self-stretch rounded-control',
           isInvalid ? 'border-2 border-danger' : 'border border-outline',
         )}
         onPress={() => setIsPickerOpen(true)}>
