@@ -83,6 +83,16 @@ it('keeps the postal codes of a country that the file does not cover', async () 
   ]);
 });
 
+it('reports a malformed first row', async () => {
+  const counts = await importGeonamesRows(pool, [
+    [`x${CITY_ROW}`, OTHER_CITY_ROW],
+  ]);
+
+  expect([...counts.skippedByReason.values()]).toEqual([
+    {rowCount: 1, locations: ['file0.txt line 1']},
+  ]);
+});
+
 it('credits GeoNames', async () => {
   await importGeonamesRows(pool, [[CITY_ROW]]);
 
@@ -96,6 +106,7 @@ it.each([
     'in an unsupported country',
     createCityRow(3, 'Kauri', createState('NZ', 'E7', '', ''), [-36, 174]),
   ],
+  ['with a formatted population', CITY_ROW.replace('20000', '20.000')],
   ['with too few fields', '3\tShort'],
 ])('skips a row %s and reports its line', async (_fault, row) => {
   const counts = await importGeonamesRows(pool, [

@@ -32,7 +32,10 @@ describe('an empty database', {timeout: SEED_TIMEOUT_MS}, () => {
   const {pool} = setUpTestDatabase();
   const routingEngine = createRoutingEngine({pool, dataDirectory});
   const client = createTestApp({
-    routers: [createRestroomsRouter(pool), createRoutingRouter(routingEngine)],
+    routers: [
+      createRestroomsRouter(pool, ['AU']),
+      createRoutingRouter(routingEngine),
+    ],
   });
   beforeAll(() => loadSeedIfNeeded(pool, dataDirectory), SEED_TIMEOUT_MS);
   afterAll(() => routingEngine.close());

@@ -1,12 +1,7 @@
-import {
-  interpolatePoint,
-  type Point,
-  type Quadrilateral,
-  type Segment,
-} from '../geometry.js';
+import type {Quadrilateral} from '../geometry.js';
 import {hoddle, victoria} from './frames.js';
 
-/** Streets are evenly spaced from edge to edge. `-` is an edge whose street is defined elsewhere. */
+/** Streets are evenly spaced from edge to edge. `-` is an edge whose street is defined elsewhere. "Street" is implied. */
 type District = {
   /** South-west, south-east, north-east, north-west. */
   corners: Quadrilateral;
@@ -14,7 +9,7 @@ type District = {
   southToNorth: string;
 };
 
-const DISTRICTS: Record<string, District> = {
+export const DISTRICTS: Record<string, District> = {
   hoddleGrid: {
     corners: [
       hoddle(-1155, 0),
@@ -176,37 +171,3 @@ const DISTRICTS: Record<string, District> = {
     southToNorth: 'Danks, Page, Richardson, Kerferd Road, -',
   },
 };
-
-const STREET_SUFFIX_PATTERN = / (Avenue|Drive|Esplanade|Lane|Parade|Road|Way)$/;
-
-function spaceStreets(nameList: string, startEdge: Segment, endEdge: Segment) {
-  const names = nameList.split(', ');
-  return names.flatMap(
-    (name, index): Array<[name: string, points: Point[]]> => {
-      const fraction = index / (names.length - 1);
-      const points = [startEdge, endEdge].map(edge =>
-        interpolatePoint(...edge, fraction),
-      );
-      const fullName = STREET_SUFFIX_PATTERN.test(name)
-        ? name
-        : `${name} Street`;
-      return name === '-' ? [] : [[fullName, points]];
-    },
-  );
-}
-
-export const DISTRICT_STREETS = Object.values(DISTRICTS).flatMap(district => {
-  const [southWest, southEast, northEast, northWest] = district.corners;
-  return [
-    ...spaceStreets(
-      district.westToEast,
-      [southWest, southEast],
-      [northWest, northEast],
-    ),
-    ...spaceStreets(
-      district.southToNorth,
-      [southWest, northWest],
-      [southEast, northEast],
-    ),
-  ];
-});

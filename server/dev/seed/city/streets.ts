@@ -1,6 +1,6 @@
 import type {OsmTags} from '../../../src/imports/osm/osmFeature.js';
 import {parsePath, type Point, smoothPath} from '../geometry.js';
-import {DISTRICT_STREETS} from './districts.js';
+import {DISTRICT_STREETS} from './districtStreets.js';
 import {hoddle, type Shape, victoria} from './frames.js';
 
 /** Streets that follow no district's grid. */

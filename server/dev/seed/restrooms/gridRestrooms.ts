@@ -5,9 +5,9 @@ import {
   CHANGING_ROOM,
   OFFICE_HOURS,
   PRIVATE_ROOM,
+  type SeedRestroom,
   SHOP_HOURS,
   STATION_HOURS,
-  type SeedRestroom,
 } from './seedRestroom.js';
 
 export const GRID_RESTROOMS: SeedRestroom[] = [

@@ -6,8 +6,8 @@ import {
   DAYLIGHT,
   OFFICE_HOURS,
   PRIVATE_ROOM,
-  SHOP_HOURS,
   type SeedRestroom,
+  SHOP_HOURS,
 } from './seedRestroom.js';
 
 export const OUTER_RESTROOMS: SeedRestroom[] = [

@@ -64,7 +64,11 @@ function parseCityRow(values: string[], countryCode: string): GeonamesRow {
   if (featureClass !== 'P' || UNINHABITED_FEATURE_CODES.includes(featureCode)) {
     return {skipReason: 'not a populated place'};
   }
-  const population = Number(values[14]) || DEFAULT_POPULATION;
+  const populationText = values[14] ?? '';
+  if (!/^\d*$/.test(populationText)) {
+    return {skipReason: 'population is not a plain whole number'};
+  }
+  const population = Number(populationText) || DEFAULT_POPULATION;
   const acronyms = alternateNames
     .split(',')
     .filter(

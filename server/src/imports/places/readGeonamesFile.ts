@@ -61,10 +61,7 @@ export async function* readGeonamesFile(
   const {format} = firstRow;
   let lastRecord = {values: firstRow.columns, lineNumber: firstRow.lineNumber};
   for await (const record of readCsvRecords(filePath, firstRow.delimiter)) {
-    if (
-      record.lineNumber >= firstRow.lineNumber &&
-      record.values.some(Boolean)
-    ) {
+    if (record.values.some(Boolean)) {
       lastRecord = record;
       yield {
         ...parseRow(record.values, format, supportedCountries),
