@@ -11,6 +11,8 @@ export function createPool(
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     keepAlive: true,
+    // The planner overestimates a geohash range, and would compile every read of several cells.
+    options: '-c jit=off',
     ...options,
   });
   // A lost connection emits 'error', which ends the process unless it has a

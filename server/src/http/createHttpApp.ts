@@ -1,4 +1,5 @@
 import {fileURLToPath} from 'node:url';
+import {constants as zlibConstants} from 'node:zlib';
 
 import compression from 'compression';
 import express, {type Express, type Router} from 'express';
@@ -17,6 +18,12 @@ export const OPENAPI_PATH = fileURLToPath(
 );
 const MAX_BODY_BYTES = 32 * 1024;
 
+// Restroom JSON is so repetitive that higher levels add CPU time for almost no saving.
+const COMPRESSION_OPTIONS = {
+  level: 2,
+  brotli: {params: {[zlibConstants.BROTLI_PARAM_QUALITY]: 1}},
+};
+
 /** Wraps routers in the shared middleware. A handler only receives requests that match openapi.yaml. */
 export function createHttpApp(
   settings: Settings,
@@ -28,7 +35,7 @@ export function createHttpApp(
   app.use(createRequestLogger(logger));
   app.use(helmet());
   app.use(createRateLimiter(settings));
-  app.use(compression());
+  app.use(compression(COMPRESSION_OPTIONS));
   app.use(express.json({limit: MAX_BODY_BYTES}));
   app.use(
     createOpenApiValidator({

@@ -21,10 +21,11 @@ export async function getRestroomsJson(
 ): Promise<string> {
   const {rows} = await database.query<{items: string | null}>({
     name: 'get-restrooms-json',
-    // '~' sorts after every geohash character.
+    // '~' sorts after every geohash character. The subquery hides the array's
+    // length from the planner, which then reuses one plan for every request.
     text: `
       SELECT string_agg(response_json, ',') AS items
-      FROM unnest($1::text[]) AS prefix
+      FROM unnest((SELECT $1::text[])) AS prefix
       CROSS JOIN LATERAL (
         SELECT response_json FROM restroom_responses
         WHERE is_visible AND geohash >= prefix AND geohash < prefix || '~'

@@ -10,15 +10,15 @@ import {startServer} from '../../src/startServer.js';
 import {createLogRecorder} from '../support/logRecorder.js';
 import {createTestSettings} from '../support/testApp.js';
 import {setUpTestDatabase} from '../support/testDatabase.js';
+import {createMalformedRequests} from './malformedRequests.js';
 import {
-  createMalformedRequests,
   createValidRequests,
   type HttpRequest,
   INSTALL_ID,
   ROUTE_DESTINATION,
   ROUTE_ORIGIN,
   SEARCH_TEXT,
-} from './requestGenerators.js';
+} from './validRequests.js';
 
 type Exchange = {
   request: HttpRequest;
