@@ -2,14 +2,14 @@ import fc from 'fast-check';
 
 import {offsetPosition} from '../../test/builders';
 import {getCell, getSurroundingCells} from './cells';
-import {getSearchRing, LAST_RING_INDEX} from './searchRings';
-
-it('starts with the cells that the map keeps loaded', () => {
-  expect(getSearchRing('r1r0f', 0).cells).toEqual(getSurroundingCells('r1r0f'));
-});
+import {
+  getOuterCells,
+  getRingRadiusMeters,
+  LAST_RING_INDEX,
+} from './searchRings';
 
 it('ends at 50 km', () => {
-  expect(getSearchRing('r1r0f', LAST_RING_INDEX).radiusMeters).toBe(50_000);
+  expect(getRingRadiusMeters('r1r0f', LAST_RING_INDEX)).toBe(50_000);
 });
 
 it('covers its radius in every direction from any position in the center cell', () => {
@@ -22,10 +22,17 @@ it('covers its radius in every direction from any position in the center cell', 
     createDegrees(180),
     fc.nat(LAST_RING_INDEX),
     (position, bearingDegrees, ringIndex) => {
-      const {cells, radiusMeters} = getSearchRing(getCell(position), ringIndex);
-      expect(cells).toContain(
-        getCell(offsetPosition(radiusMeters * 0.999, bearingDegrees, position)),
+      const cell = getCell(position);
+      const cells = [
+        ...getSurroundingCells(cell),
+        ...(ringIndex > 0 ? getOuterCells(cell, ringIndex) : []),
+      ];
+      const edgePosition = offsetPosition(
+        getRingRadiusMeters(cell, ringIndex) * 0.999,
+        bearingDegrees,
+        position,
       );
+      expect(cells).toContain(getCell(edgePosition));
     },
   );
   fc.assert(coversRadius, {seed: 1, numRuns: 300});

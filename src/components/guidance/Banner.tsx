@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
 import {Text} from '@/components/ui/Text';
+import {useIsLargeText} from '@/hooks/useIsLargeText';
 
 export const BANNER_GRAPHIC_SIZE_PT = 48;
 
@@ -13,6 +14,7 @@ interface BannerProps {
   note?: string;
 }
 
+/** With large text, `note` and `message` take the full width so that the map stays visible. */
 export function Banner({
   graphic,
   title,
@@ -20,15 +22,34 @@ export function Banner({
   message,
   note,
 }: BannerProps) {
+  const isLargeText = useIsLargeText();
+  const noteText = note !== undefined && (
+    <Text color="on-brand" variant="secondary">
+      {note}
+    </Text>
+  );
+
+  if (isLargeText) {
+    return (
+      <View className="px-4 py-2">
+        {noteText}
+        <View className="flex-row items-center gap-3">
+          {graphic}
+          <Text className="flex-1" color="on-brand" variant="heading">
+            {title}
+          </Text>
+        </View>
+        <Text color="on-brand" weight="medium">
+          {message}
+        </Text>
+      </View>
+    );
+  }
   return (
     <View className="flex-row items-center gap-4 px-4 py-3.5">
       {graphic}
       <View accessible className="flex-1">
-        {note !== undefined && (
-          <Text color="on-brand" variant="secondary">
-            {note}
-          </Text>
-        )}
+        {noteText}
         <Text color="on-brand" variant={titleVariant}>
           {title}
         </Text>

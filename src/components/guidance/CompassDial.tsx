@@ -11,7 +11,7 @@ import {RotatingView} from './RotatingView';
 import {useTrueHeading} from './useTrueHeading';
 
 const DIAL_TO_SCREEN_HEIGHT_RATIO = 0.3;
-const ARROW_TO_DIAL_RATIO = 0.54;
+const ARROW_TO_DIAL_RATIO = 0.58;
 
 export function CompassDial({trip}: {trip: Trip}) {
   const {t} = useTranslation('guidance');

@@ -46,9 +46,10 @@ export function CompassView({
   const badges = useEntryBadges(destination);
   const {distance, direction} = useGuidanceText().describeStraightLine(trip);
   const isOffline = reason === 'offline';
-  const canOtherModeHelp = isOffline
-    ? trip.answers.some(({mode}) => mode !== trip.mode)
-    : true;
+  const canOtherModeHelp =
+    !isOffline || trip.answers.some(({mode}) => mode !== trip.mode);
+  const isNearestSaved =
+    isOffline && purpose === 'emergency' && destination === trip.candidates[0];
 
   return (
     <Screen>
@@ -58,7 +59,7 @@ export function CompassView({
           <Notice
             icon={REASON_ICONS[reason]}
             message={t(
-              `compass.reason.${isOffline && purpose === 'emergency' ? 'offlineEmergency' : reason}`,
+              `compass.reason.${isNearestSaved ? 'offlineEmergency' : reason}`,
             )}
             tone="warning"
           />

@@ -41,7 +41,7 @@ export function DirectionArrow({
       <RotatingView degrees={bearingDegrees - (headingDegrees ?? 0)}>
         <Svg width={size} height={size} viewBox="0 0 100 100">
           <Path
-            d="M50 6 82 88 50 70 18 88z"
+            d="M50 4 75 90 50 75 25 90z"
             fill={colors[color]}
             stroke={colors[color]}
             strokeLinejoin="round"

@@ -1,3 +1,4 @@
+import {clsx} from 'clsx';
 import {useMemo, useState} from 'react';
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -7,6 +8,7 @@ import {PositionMarker} from '@/components/maps/PositionMarker';
 import {RestroomMarker} from '@/components/maps/RestroomMarker';
 import {ScreenFooter} from '@/components/ui/ScreenFooter';
 import {useBottomPadding} from '@/hooks/useBottomPadding';
+import {useIsLargeText} from '@/hooks/useIsLargeText';
 import {STREET_ZOOM} from '@/models/camera';
 import {getConfidenceLevel} from '@/models/confidence';
 import {toCoordinates} from '@/models/geometry';
@@ -32,6 +34,7 @@ export function RouteView({
 }: TripProps & {phase: MapPhase}) {
   const {top} = useSafeAreaInsets();
   const paddingBottom = useBottomPadding();
+  const isLargeText = useIsLargeText();
   const [bannerHeight, setBannerHeight] = useState(0);
   const [panelHeight, setPanelHeight] = useState(0);
   const padding = useMemo(
@@ -80,7 +83,10 @@ export function RouteView({
       <MapControls isFollowing={isFollowing} onRecenter={startFollowing} />
 
       <View
-        className="shrink rounded-t-sheet bg-surface pt-3"
+        className={clsx(
+          'shrink rounded-t-sheet bg-surface pt-3',
+          isLargeText && 'max-h-[46%]',
+        )}
         style={{paddingBottom, ...SHADOWS.floating}}
         onLayout={({nativeEvent}) => setPanelHeight(nativeEvent.layout.height)}>
         <ScrollView

@@ -22,7 +22,7 @@ export function StraightLineBanner({trip}: {trip: Trip}) {
         />
       }
       message={direction}
-      note={headingDegrees === null ? t('compass.northUpShort') : undefined}
+      note={headingDegrees === null ? t('compass.northUp') : undefined}
       title={distance}
     />
   );

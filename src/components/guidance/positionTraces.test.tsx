@@ -136,9 +136,7 @@ describe('going offline on the way', () => {
       [50, -60],
     ]);
 
-    expect(
-      screen.getByText('Head back to the line on the map'),
-    ).toBeOnTheScreen();
+    expect(screen.getByText('Head back to the line')).toBeOnTheScreen();
   });
 
   it('recalculates when the connection returns', async () => {

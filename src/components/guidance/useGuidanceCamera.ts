@@ -1,18 +1,41 @@
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
 
-import type {TravelMode} from '@/models/apiTypes';
+import type {Coordinates, TravelMode} from '@/models/apiTypes';
 import {toCoordinates} from '@/models/geometry';
 import {getDestination, hasArrived, type Trip} from '@/models/trip';
 import {hasLeftRoute} from '@/models/tripTracking';
 import type {MapHandle} from '@/services/nativeViews';
 
 const FOLLOWING_ZOOMS: Record<TravelMode, number> = {
-  walking: 17.5,
+  walking: 18,
   driving: 16,
 };
 
 /** The whole route stays in view for this much of the way. */
 const OVERVIEW_METERS = 15;
+
+/** The share of the route's width that is added to its east, where the map's buttons are. */
+const CONTROLS_MARGIN_RATIO = 0.2;
+
+function getOverviewCoordinates(trip: Trip): Coordinates[] {
+  const {position, progress} = trip;
+  const coordinates = [
+    position,
+    ...(progress?.path.points ?? [getDestination(trip)]),
+  ].map(toCoordinates);
+  const west = coordinates.reduce(
+    (min, {lng}) => Math.min(min, lng),
+    position.lng,
+  );
+  const east = coordinates.reduce(
+    (max, {lng}) => Math.max(max, lng),
+    position.lng,
+  );
+  return [
+    ...coordinates,
+    {lat: position.lat, lng: east + (east - west) * CONTROLS_MARGIN_RATIO},
+  ];
+}
 
 /** Shows the whole route, then follows the user, until they pan the map. */
 export function useGuidanceCamera(
@@ -40,18 +63,15 @@ export function useGuidanceCamera(
       ? override.cameraMode
       : automaticMode;
 
+  const offRoutePosition = hasLeftRoute(trip) ? position : null;
   const showOverview = useEffectEvent(() =>
-    mapRef.current?.fitCoordinates(
-      [position, ...(progress?.path.points ?? [destination])].map(
-        toCoordinates,
-      ),
-    ),
+    mapRef.current?.fitCoordinates(getOverviewCoordinates(trip)),
   );
   useEffect(() => {
     if (cameraMode === 'overview') {
       showOverview();
     }
-  }, [cameraMode, destination, padding, progress?.path]);
+  }, [cameraMode, destination, offRoutePosition, padding, progress?.path]);
 
   const {lat, lng} = position;
   useEffect(() => {

@@ -8,7 +8,9 @@ export function EmergencyScreen() {
   return (
     <Guidance
       fallback={
-        <SearchStatusView radiusMeters={radiusMeters} status={status} />
+        status && (
+          <SearchStatusView radiusMeters={radiusMeters} status={status} />
+        )
       }
       purpose="emergency"
       selectCandidates={selectCandidates}

@@ -10,22 +10,23 @@ import {
   useRestroomsInCells,
   useSavedRestrooms,
 } from '@/hooks/useRestroomsInCells';
+import {getSurroundingCells} from '@/models/cells';
 import {
   hasOpenRestroomWithin,
   selectEmergencyCandidates,
 } from '@/models/emergency';
 import {
-  getCellsBeyondRing,
-  getSearchRing,
+  getOuterCells,
+  getRingRadiusMeters,
   LAST_RING_INDEX,
-  type SearchRing,
 } from '@/models/searchRings';
+import {mergeRestrooms} from '@/offline/restroomCache';
+
+import {useOuterRings} from './useOuterRings';
 
 export type SearchStatus = 'searching' | 'empty' | 'offline' | 'failed';
 
-const EMPTY_RING: SearchRing = {cells: [], radiusMeters: 0};
-
-/** Loads wider rings of cells until one holds an open restroom. `status` applies while there is no candidate. */
+/** Loads wider rings of cells until one holds an open restroom. `status` is null from then on. */
 export function useEmergencySearch() {
   const position = useAtomValue(coarsePositionAtom);
   const cell = useAtomValue(positionCellAtom);
@@ -35,58 +36,74 @@ export function useEmergencySearch() {
 
   const [widestSearch, setWidestSearch] = useState({cell, ringIndex: 0});
   const ringIndex = widestSearch.cell === cell ? widestSearch.ringIndex : 0;
-  const {cells, radiusMeters} = useMemo(
-    () => (cell ? getSearchRing(cell, ringIndex) : EMPTY_RING),
-    [cell, ringIndex],
+  const radiusMeters = cell ? getRingRadiusMeters(cell, ringIndex) : 0;
+  const innerCells = useMemo(
+    () => (cell ? getSurroundingCells(cell) : []),
+    [cell],
   );
-  const ring = useRestroomsInCells(cells);
+  const inner = useRestroomsInCells(innerCells);
+  const outer = useOuterRings(cell, ringIndex);
+  const restrooms = useMemo(
+    () => [
+      ...outer.snapshots.flatMap(snapshot => snapshot.restrooms),
+      ...inner.restrooms,
+    ],
+    [inner.restrooms, outer.snapshots],
+  );
 
-  const isRingSufficient = useMemo(
+  const needsWiderRing = useMemo(
     () =>
-      !position ||
-      hasOpenRestroomWithin(ring.restrooms, position, radiusMeters, {
+      position !== null &&
+      !hasOpenRestroomWithin(restrooms, position, radiusMeters, {
         userKey,
         nowMs,
       }),
-    [nowMs, position, radiusMeters, ring.restrooms, userKey],
+    [nowMs, position, radiusMeters, restrooms, userKey],
   );
-  const isRingLoaded = ring.serverSnapshots.size === cells.length;
-  if (isRingLoaded && !isRingSufficient && ringIndex < LAST_RING_INDEX) {
+  const isLoaded =
+    inner.serverSnapshots.size === innerCells.length && outer.isLoaded;
+  if (isLoaded && needsWiderRing && ringIndex < LAST_RING_INDEX) {
     setWidestSearch({cell, ringIndex: ringIndex + 1});
   }
 
   // What the phone has saved farther out is offered at once, without waiting for its ring.
-  const needsSavedCells = !isRingSufficient && !ring.isReadingFiles;
-  const saved = useSavedRestrooms(
-    useMemo(
-      () =>
-        cell && needsSavedCells ? getCellsBeyondRing(cell, ringIndex) : [],
-      [cell, needsSavedCells, ringIndex],
-    ),
-  );
+  const needsSavedCells = needsWiderRing && !inner.isReadingFiles;
+  const unloadedCells = useMemo(() => {
+    const loadedCells = new Set(outer.snapshots.map(snapshot => snapshot.cell));
+    return cell && needsSavedCells
+      ? getOuterCells(cell, LAST_RING_INDEX).filter(
+          other => !loadedCells.has(other),
+        )
+      : [];
+  }, [cell, needsSavedCells, outer.snapshots]);
+  const saved = useSavedRestrooms(unloadedCells);
 
   const selectCandidates = useCallback<SelectCandidates>(
     origin =>
       selectEmergencyCandidates(
-        [...ring.restrooms, ...(saved.restrooms ?? [])],
+        mergeRestrooms([...(saved.restrooms ?? []), ...restrooms]),
         origin,
         {userKey, nowMs: Date.now()},
       ),
-    [ring.restrooms, saved.restrooms, userKey],
+    [restrooms, saved.restrooms, userKey],
   );
 
   function getStatus(): SearchStatus {
-    if (ring.isReadingFiles || saved.isLoading) {
+    if (inner.isReadingFiles || saved.isLoading) {
       return 'searching';
     }
-    if (isRingLoaded) {
-      return isRingSufficient ? 'searching' : 'empty';
+    if (isLoaded) {
+      return 'empty';
     }
     if (!isOnline) {
       return 'offline';
     }
-    return ring.isError ? 'failed' : 'searching';
+    return inner.isError || outer.isError ? 'failed' : 'searching';
   }
 
-  return {selectCandidates, radiusMeters, status: getStatus()};
+  return {
+    selectCandidates,
+    radiusMeters,
+    status: needsWiderRing ? getStatus() : null,
+  };
 }
