@@ -1,6 +1,6 @@
 import {
-  type LatLngExpression,
   latLngBounds,
+  type LatLngExpression,
   type Map as LeafletMap,
   point,
 } from 'leaflet';
