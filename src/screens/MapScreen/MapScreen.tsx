@@ -6,6 +6,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {EmergencyButton} from '@/components/EmergencyButton';
 import {BaseMap} from '@/components/maps/BaseMap';
 import {PositionMarker} from '@/components/maps/PositionMarker';
+import {StatusBarScrim} from '@/components/maps/StatusBarScrim';
 import {useBottomPadding} from '@/hooks/useBottomPadding';
 import {useIsScreenReaderEnabled} from '@/hooks/useIsScreenReaderEnabled';
 import {useMeasuredHeight} from '@/hooks/useMeasuredHeight';
@@ -75,6 +76,7 @@ export function MapScreen({navigation, route}: ScreenProps<'Map'>) {
             />
           )}
         </BaseMap>
+        <StatusBarScrim />
       </View>
 
       <View

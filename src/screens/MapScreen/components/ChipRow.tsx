@@ -19,11 +19,11 @@ export function ChipRow({isListShown, onToggleList}: ChipRowProps) {
   const {t} = useTranslation('map');
   return (
     <View
-      className="flex-row flex-wrap items-center justify-end pr-4"
+      className="flex-row flex-wrap items-center justify-center"
       pointerEvents="box-none">
       <ScrollView
         horizontal
-        className="grow basis-26"
+        className="grow basis-3/5"
         contentContainerClassName="gap-2 py-1 pl-4"
         showsHorizontalScrollIndicator={false}>
         <Chip

@@ -19,7 +19,7 @@ export function ConnectionBadge() {
     <View
       className={clsx(
         'min-h-9 max-w-[95%] flex-row items-center gap-1.5 rounded-card px-3',
-        isOnline ? 'bg-surface' : 'bg-warning-tint',
+        isOnline ? 'mr-4 bg-surface' : 'mb-2 bg-warning-tint',
       )}
       style={SHADOWS.floating}>
       {!isOnline && <Icon color="warning" icon={WifiOff} size={16} />}
