@@ -56,8 +56,9 @@ export function createRegionsRouter(
           `region queue is at its limit of ${MAX_QUEUED_REGIONS} requests`,
         );
       }
-      const regionJson = await queue.add(() =>
-        getRegionJson(pool, tileService, request.query.geohash),
+      const regionJson = await queue.add(
+        () => getRegionJson(pool, tileService, request.query.geohash),
+        {throwOnTimeout: true},
       );
       response.type('json').set('Cache-Control', 'no-cache').send(regionJson);
     },

@@ -67,10 +67,10 @@ export async function openTileCache(
     },
 
     async write(fileName: string, png: Buffer): Promise<void> {
-      await writeFileAtomic(join(directory, fileName), png).then(
-        () => fileSizes.set(fileName, png.length),
-        reportDiskError,
-      );
+      // An operator may delete the directory while the server runs.
+      await mkdir(directory, {recursive: true})
+        .then(() => writeFileAtomic(join(directory, fileName), png))
+        .then(() => fileSizes.set(fileName, png.length), reportDiskError);
     },
   };
 }

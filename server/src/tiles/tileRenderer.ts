@@ -53,6 +53,13 @@ function createWorkerPool() {
   );
 }
 
+/** The pool replaces a process that exited, so the request can be retried. */
+function rethrowWorkerError(error: unknown): never {
+  throw error instanceof workerpool.TerminateError
+    ? new ApiError('service_unavailable', 'tile worker process exited')
+    : error;
+}
+
 export function createTileRenderer(pool: Pool) {
   const workers = createWorkerPool();
   const queue = new PQueue({concurrency: RENDER_CONCURRENCY});
@@ -116,9 +123,12 @@ export function createTileRenderer(pool: Pool) {
           `tile queue is at its limit of ${MAX_QUEUED_TILES} tiles`,
         );
       }
-      return queue.add(() => renderPng(version, style, tile), {
-        throwOnTimeout: true,
-      });
+      return queue.add(
+        () => renderPng(version, style, tile).catch(rethrowWorkerError),
+        {
+          throwOnTimeout: true,
+        },
+      );
     },
 
     async close(): Promise<void> {

@@ -1,4 +1,4 @@
-import {writeFile} from 'node:fs/promises';
+import {rm, writeFile} from 'node:fs/promises';
 import {join} from 'node:path';
 
 import {expect, it} from 'vitest';
@@ -65,6 +65,16 @@ it('deletes the files of other versions', async () => {
   await openTileCache(directory, 'v2');
 
   expect(await listPngFiles(directory)).toEqual([]);
+});
+
+it('caches again after its directory is deleted', async () => {
+  const directory = await createTemporaryDirectory();
+  const cache = await openTileCache(directory, 'v1');
+  await rm(directory, {recursive: true});
+
+  await cache.write('a.png', PNG);
+
+  expect(await listPngFiles(directory)).toEqual(['v1/a.png']);
 });
 
 it('deletes the least recently used file past the size limit', async () => {

@@ -1,6 +1,6 @@
 import type {Geometry} from 'geojson';
 
-import {LAYER_MIN_ZOOMS, type Layer} from '../../tiles/layers.js';
+import {type Layer, LAYER_MIN_ZOOMS} from '../../tiles/layers.js';
 import type {OsmFeature} from '../osm/osmFeature.js';
 import {getAreaLayer, getLineLayer, getPointLayer} from './classifyFeature.js';
 

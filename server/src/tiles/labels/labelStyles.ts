@@ -10,7 +10,7 @@ export type LabelStyle = {
   sizePoints: number;
   weight: (typeof FONT_WEIGHTS)[number];
   color: ColorName;
-  haloColor: ColorName;
+  haloColor: ColorName | null;
   minZoom: number;
   maxZoom: number;
 };
@@ -28,7 +28,8 @@ const WATER = {
   ...DEFAULTS,
   sizePoints: 10,
   color: 'waterLabel',
-  haloColor: 'water',
+  // A halo would cut through the bridges that a river's name crosses.
+  haloColor: null,
 } as const;
 
 /** In descending priority. */

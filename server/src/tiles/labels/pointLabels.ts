@@ -1,8 +1,8 @@
 import type {NamedFeature} from '../tileQueries.js';
+import {measureTextWidth} from './fonts.js';
 import {areColliding, isRepeatedWithin, type Label} from './label.js';
 import {getLineHeight, POINT_LABEL_STYLES} from './labelStyles.js';
 import {getStationLabel, wrapText} from './labelText.js';
-import {measureTextWidth} from './fonts.js';
 
 const MAX_WIDTH_POINTS = 160;
 const MAX_TEXT_LINES = 3;

@@ -154,7 +154,9 @@ function drawLabels(context: SKRSContext2D, content: TileContent) {
     context.translate(x, y);
     context.rotate(angle);
     context.font = getFont(style);
-    context.strokeStyle = colors[style.haloColor];
+    context.strokeStyle = style.haloColor
+      ? colors[style.haloColor]
+      : 'transparent';
     context.fillStyle = colors[style.color];
     const getLineY = (index: number) =>
       (index - (textLines.length - 1) / 2) * getLineHeight(style);
