@@ -17,10 +17,7 @@ const text = z
   .trim()
   .min(1)
   .refine(value => !value.includes('\0'), 'Text must not contain U+0000');
-const columnList = z.union([
-  text.transform(name => [name]),
-  z.array(text).min(1),
-]);
+const columnList = z.preprocess(value => [value].flat(), z.array(text).min(1));
 const keyScheme = z.enum(keySchemeValues);
 
 const conditionSchema = z
