@@ -35,6 +35,8 @@ export interface MapViewProps {
   onUserPan?: () => void;
   onPress?: () => void;
   onLongPress?: (coordinates: Coordinates) => void;
+  /** Called only by a map that hides its touches from enclosing gesture handlers, as Android's does. */
+  onTwoFingerTap?: () => void;
   /** `Marker` and `Polyline` elements, or components that render only those. */
   children?: ReactNode;
 }

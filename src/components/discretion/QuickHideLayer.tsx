@@ -4,12 +4,9 @@ import {View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 
 import {isQuickHiddenAtom, isSocialDiscretionAtom} from '@/atoms/discretion';
+import {MAX_TAP_DURATION_MS, MAX_TAP_MOVEMENT_PT} from '@/models/tap';
 
 import {BlankMap} from './BlankMap';
-
-/** These limits tell a tap from a pinch or a two-finger pan of the map. */
-const MAX_TAP_MOVEMENT_PT = 12;
-const MAX_TAP_DURATION_MS = 250;
 
 /** Covers `children` with a blank map on a two-finger tap. They stay mounted, so nothing is lost. */
 export function QuickHideLayer({children}: {children: ReactNode}) {

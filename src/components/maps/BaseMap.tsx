@@ -1,10 +1,10 @@
-import {useAtomValue} from 'jotai';
+import {useAtomValue, useSetAtom} from 'jotai';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 
 import {isOnlineAtom} from '@/atoms/connectivity';
-import {isSocialDiscretionAtom} from '@/atoms/discretion';
+import {isQuickHiddenAtom, isSocialDiscretionAtom} from '@/atoms/discretion';
 import {savedTileSetsAtom} from '@/atoms/offlineRegions';
 import {useServices} from '@/services/ServicesContext';
 import type {MapViewProps} from '@/services/nativeViews';
@@ -21,6 +21,7 @@ export function BaseMap(props: BaseMapProps) {
   const {map} = useServices();
   const {colorScheme} = useTheme();
   const isSocialDiscretion = useAtomValue(isSocialDiscretionAtom);
+  const setIsQuickHidden = useSetAtom(isQuickHiddenAtom);
   const isOnline = useAtomValue(isOnlineAtom);
   const savedTileSets = useAtomValue(savedTileSetsAtom);
   const isMotionReduced = useReducedMotion();
@@ -36,6 +37,9 @@ export function BaseMap(props: BaseMapProps) {
         }
         savedTileSets={
           !isOnline && savedTileSets.length > 0 ? savedTileSets : undefined
+        }
+        onTwoFingerTap={
+          isSocialDiscretion ? () => setIsQuickHidden(true) : undefined
         }
         {...props}
       />

@@ -1,0 +1,4 @@
+import {createNativeServices} from './src/services/native/createNativeServices';
+import {registerApp} from './registerApp';
+
+registerApp(createNativeServices);
