@@ -57,7 +57,7 @@ const importZones = [
     message: 'Only an entry point creates native adapters. Call useServices.',
   },
   {
-    target: ['index.js', 'App.tsx', 'src'],
+    target: ['index.js', 'registerApp.tsx', 'App.tsx', 'src'],
     from: ['dev', 'e2e', 'scripts', 'server', 'test'],
     message: 'The app must not import development, test or server code.',
   },
@@ -139,7 +139,7 @@ module.exports = typescript.config(
     },
   },
   {
-    files: ['App.tsx', '{src,dev,test}/**/*.{ts,tsx}'],
+    files: ['*.tsx', '{src,dev,test}/**/*.{ts,tsx}'],
     plugins: {'react-hooks': reactHooks},
     rules: {
       'react-hooks/exhaustive-deps': 'error',
@@ -156,7 +156,12 @@ module.exports = typescript.config(
     },
   },
   {
-    files: ['index.js', 'App.tsx', '{src,server/src}/**/*.{ts,tsx}'],
+    files: [
+      'index.js',
+      'registerApp.tsx',
+      'App.tsx',
+      '{src,server/src}/**/*.{ts,tsx}',
+    ],
     ignores: TEST_FILES,
     rules: {
       'import-x/no-restricted-paths': [
@@ -166,7 +171,7 @@ module.exports = typescript.config(
     },
   },
   {
-    files: ['index.js', 'App.tsx', 'src/**/*.{ts,tsx}'],
+    files: ['index.js', 'registerApp.tsx', 'App.tsx', 'src/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
     rules: {'import-x/no-nodejs-modules': 'error'},
   },
