@@ -62,3 +62,77 @@ describe('formatAge', () => {
     ).toBe(expectedText);
   });
 });
+
+describe.each([
+  {
+    language: 'en-US',
+    distance: /^1\.4 km$/,
+    time: /^6:30\sPM$/,
+    date: 'March 2, 2027',
+    weekday: 'Monday',
+    sentence: 'More options for Monday',
+  },
+  {
+    language: 'en-CA',
+    distance: /^1\.4 km$/,
+    time: /^6:30\sp\.m\.$/,
+    date: 'March 2, 2027',
+    weekday: 'Monday',
+    sentence: 'More options for Monday',
+  },
+  {
+    language: 'en-AU',
+    distance: /^1\.4 km$/,
+    time: /^6:30\spm$/,
+    date: '2 March 2027',
+    weekday: 'Monday',
+    sentence: 'More options for Monday',
+  },
+  {
+    language: 'fr-CA',
+    distance: /^1,4\skm$/,
+    time: /^18\sh\s30$/,
+    date: '2 mars 2027',
+    weekday: 'Lundi',
+    sentence: 'Autres options pour le lundi',
+  },
+  {
+    language: 'es-US',
+    distance: /^1\.4 km$/,
+    time: /^6:30\sp\.\s?m\.$/,
+    date: '2 de marzo de 2027',
+    weekday: 'Lunes',
+    sentence: 'Más opciones para el lunes',
+  },
+] as const)('in $language', ({language, ...expected}) => {
+  const i18n = createI18n(language, false);
+  const formatters = createFormatters({
+    i18n,
+    unitSystem: 'metric',
+    uses24HourClock: false,
+  });
+
+  it('uses the local decimal separator', () => {
+    expect(formatters.formatDistance(1440)).toMatch(expected.distance);
+  });
+
+  it('formats a time of day', () => {
+    expect(formatters.formatTimeOfDay(18 * 60 + 30)).toMatch(expected.time);
+  });
+
+  it('formats a date', () => {
+    expect(formatters.formatDate(Date.parse('2027-03-02T12:00'))).toBe(
+      expected.date,
+    );
+  });
+
+  it('capitalizes a weekday that stands alone', () => {
+    expect(formatters.formatWeekday(1, 'long')).toBe(expected.weekday);
+  });
+
+  it('uses the local case for a weekday inside a sentence', () => {
+    const day = formatters.formatWeekday(1, 'long');
+
+    expect(i18n.t('dayOptions', {ns: 'hours', day})).toBe(expected.sentence);
+  });
+});

@@ -109,9 +109,11 @@ export function createFormatters({
     }).format(timestampMs);
   }
 
+  /** Capitalized, as a title. Inside a sentence, a message can use `{{day, lowercase}}`. */
   function formatWeekday(day: number, length: 'short' | 'long'): string {
     // 1 January 2023 was a Sunday, which is day 0.
-    return weekdayFormats[length].format(Date.UTC(2023, 0, 1 + day));
+    const name = weekdayFormats[length].format(Date.UTC(2023, 0, 1 + day));
+    return name.charAt(0).toUpperCase() + name.slice(1);
   }
 
   /** Such as "today" or "3 weeks ago". */

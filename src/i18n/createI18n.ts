@@ -8,6 +8,8 @@ import type {Language} from '@/models/languages';
 import {en} from './locales/en';
 import enAu from './locales/en-AU.json';
 import enCa from './locales/en-CA.json';
+import {es} from './locales/es';
+import {fr} from './locales/fr';
 import {type Messages, applyNeutralWording} from './neutralWording';
 
 declare module 'i18next' {
@@ -17,12 +19,14 @@ declare module 'i18next' {
   }
 }
 
-/** `en` is US English. The other varieties hold only the messages that differ. */
-export const MESSAGES_BY_LOCALE: Record<string, Messages> = {
+/** `en` is US English. `en-AU` and `en-CA` hold only the messages that differ from it. */
+export const MESSAGES_BY_LOCALE = {
   en,
   'en-AU': enAu,
   'en-CA': enCa,
-};
+  es,
+  fr,
+} satisfies Record<string, Messages>;
 
 export function createI18n(
   language: Language,
@@ -44,5 +48,9 @@ export function createI18n(
     // React Native renders text, never markup.
     interpolation: {escapeValue: false},
   });
+  // French and Spanish write a weekday in lower case inside a sentence.
+  i18n.services.formatter?.add('lowercase', (text: string) =>
+    text.toLowerCase(),
+  );
   return i18n;
 }

@@ -67,7 +67,7 @@ it('says how long ago the last confirmation was', async () => {
 it('says when a key locks only the accessible room', async () => {
   await renderDetail({keyScheme: 'MLAK', keyScope: 'accessibleRoom'});
 
-  expect(screen.getByText(/The other stalls are open/)).toBeOnTheScreen();
+  expect(screen.getByText(/The other cubicles are open/)).toBeOnTheScreen();
 });
 
 it('shows the reported-closed banner', async () => {
