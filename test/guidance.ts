@@ -1,5 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
 
+import type {Attribute} from '@/models/apiTypes';
 import type {PositionFix} from '@/models/geometry';
 
 import {
@@ -7,8 +8,8 @@ import {
   type TestOptions,
   type TestServices,
 } from './createTestServices';
-import {getGridPosition, type GridPoint} from './gridPositions';
-import {launchApp, pressControl} from './renderApp';
+import {ARCADE, getGridPosition, type GridPoint} from './gridPositions';
+import {launchApp, openDetail, pressControl} from './renderApp';
 
 const FIX_INTERVAL_MS = 1000;
 
@@ -32,6 +33,12 @@ export async function openMap(options: TestOptions): Promise<TestServices> {
   const services = createTestServices(options);
   await launchApp(services);
   await advanceTime();
+  return services;
+}
+
+export async function openArcadeDetail(needs: Attribute[] = []) {
+  const services = await openMap({restrooms: [ARCADE], profile: {needs}});
+  await openDetail('Collins Arcade');
   return services;
 }
 

@@ -1,9 +1,9 @@
 import type {Coordinates} from '@/models/apiTypes';
 import type {PositionFix} from '@/models/geometry';
 import {
+  isLocationGranted,
   type LocationAccess,
   type LocationService,
-  isLocationGranted,
 } from '@/services/LocationService';
 
 import {ListenerSet} from './ListenerSet';

@@ -2,7 +2,7 @@ import {atom} from 'jotai';
 import {selectAtom} from 'jotai/utils';
 
 import {getCell} from '@/models/cells';
-import {type PositionFix, getDistanceMeters} from '@/models/geometry';
+import {getDistanceMeters, type PositionFix} from '@/models/geometry';
 import type {LocationAccess} from '@/services/LocationService';
 
 const COARSE_POSITION_STEP_METERS = 100;

@@ -1,6 +1,6 @@
-import type {TravelMode} from './apiTypes';
+import type {Coordinates, TravelMode} from './apiTypes';
 import type {PathStep} from './routePath';
-import {findNextStep, type RouteProgress} from './routeProgress';
+import {findJoinPoint, findNextStep, type RouteProgress} from './routeProgress';
 import {
   getDestination,
   getRouteFailure,
@@ -21,6 +21,8 @@ export type CompassReason = RouteFailure | 'offline' | 'noStepFreeRoute';
 /** The phases that are shown over the map. */
 export type MapPhase =
   | {kind: 'awaitingRoute'}
+  /** Between the origin and the start of the mapped way. */
+  | {kind: 'joiningRoute'; joinPoint: Coordinates}
   | {
       kind: 'turn';
       progress: RouteProgress;
@@ -67,6 +69,10 @@ export function getGuidancePhase(trip: Trip, isOnline: boolean): GuidancePhase {
   }
   if (hasLeftRoute(trip)) {
     return {kind: 'offRoute', canRecalculate: failure === null};
+  }
+  const joinPoint = findJoinPoint(progress);
+  if (joinPoint) {
+    return {kind: 'joiningRoute', joinPoint};
   }
   const step = findNextStep(progress);
   if (!step) {

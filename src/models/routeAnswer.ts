@@ -40,16 +40,16 @@ export function createRouteRequest(
 }
 
 export function createRouteAnswer(
-  routes: readonly Route[],
+  {origin, mode}: RouteRequest,
   destinations: readonly Restroom[],
-  mode: TravelMode,
+  routes: readonly Route[],
 ): RouteAnswer {
   return {
     mode,
     destinationIds: destinations.map(({id}) => id),
     paths: routes.flatMap(route => {
       const destination = destinations[route.destinationIndex];
-      return destination ? [createRoutePath(route, destination)] : [];
+      return destination ? [createRoutePath(route, origin, destination)] : [];
     }),
   };
 }

@@ -5,7 +5,7 @@ import {getDistanceMeters, toCoordinates} from './geometry';
 
 const POLYLINE_PRECISION = 6;
 
-export interface PathPoint extends Coordinates {
+interface PathPoint extends Coordinates {
   /** Distance along the path from its start. */
   offsetMeters: number;
 }
@@ -16,7 +16,7 @@ export interface PathStep extends RouteStep {
 
 /** A route decoded for guidance. */
 export interface RoutePath extends Route {
-  /** The mapped way, followed by the destination, which can lie off any mapped way. */
+  /** The origin, the mapped way, then the destination. Either end can lie far from any mapped way. */
   points: PathPoint[];
   steps: PathStep[];
   lengthMeters: number;
@@ -24,6 +24,7 @@ export interface RoutePath extends Route {
 
 export function createRoutePath(
   route: Route,
+  origin: Coordinates,
   destination: Coordinates,
 ): RoutePath {
   const mappedCoordinates = polyline
@@ -32,6 +33,7 @@ export function createRoutePath(
   const points: PathPoint[] = [];
   let lengthMeters = 0;
   for (const coordinates of [
+    toCoordinates(origin),
     ...mappedCoordinates,
     toCoordinates(destination),
   ]) {
@@ -47,7 +49,7 @@ export function createRoutePath(
     offsetMeters:
       step.maneuver === 'arrive'
         ? lengthMeters
-        : (points[step.polylineIndex]?.offsetMeters ?? lengthMeters),
+        : (points[step.polylineIndex + 1]?.offsetMeters ?? lengthMeters),
   }));
   return {...route, points, steps, lengthMeters};
 }

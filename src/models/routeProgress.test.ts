@@ -37,6 +37,7 @@ function createPath(
         distanceMeters: 0,
       })),
     },
+    getGridPosition(0, 0),
     getGridPosition(...destination),
   );
 }

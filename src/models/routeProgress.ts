@@ -103,6 +103,17 @@ export function getRemainingSeconds(progress: RouteProgress): number {
     : 0;
 }
 
+/** The start of the mapped way, while the user is still far from it, as in a park or a station. */
+export function findJoinPoint({
+  path,
+  traveledMeters,
+}: RouteProgress): Coordinates | undefined {
+  const [, joinPoint] = path.points;
+  return joinPoint && joinPoint.offsetMeters - traveledMeters > JITTER_METERS
+    ? joinPoint
+    : undefined;
+}
+
 /** The next maneuver, or undefined past the end of the mapped way. */
 export function findNextStep({
   path,
@@ -111,7 +122,10 @@ export function findNextStep({
   const reachedMeters = traveledMeters + STEP_TOLERANCE_METERS;
   const mappedMeters = path.points.at(-2)?.offsetMeters ?? 0;
   return reachedMeters < mappedMeters
-    ? path.steps.find(({offsetMeters}) => offsetMeters > reachedMeters)
+    ? path.steps.find(
+        ({maneuver, offsetMeters}) =>
+          maneuver !== 'depart' && offsetMeters > reachedMeters,
+      )
     : undefined;
 }
 
@@ -128,7 +142,10 @@ export function getRemainingCoordinates({
   point,
   segmentIndex,
 }: RouteProgress): Coordinates[] {
-  return [point, ...path.points.slice(segmentIndex + 1, -1).map(toCoordinates)];
+  const pointsAhead = path.points
+    .slice(segmentIndex + 1, -1)
+    .map(toCoordinates);
+  return segmentIndex === 0 ? pointsAhead : [point, ...pointsAhead];
 }
 
 /** The step that says which way to set off, until the user has done so. */
@@ -139,6 +156,9 @@ export function findDepartureStep({
   const [departureStep, secondStep] = path.steps;
   const isAtStart =
     traveledMeters + STEP_TOLERANCE_METERS <
-    Math.min(JITTER_METERS, secondStep?.offsetMeters ?? 0);
+    Math.min(
+      (departureStep?.offsetMeters ?? 0) + JITTER_METERS,
+      secondStep?.offsetMeters ?? 0,
+    );
   return isAtStart ? departureStep : undefined;
 }

@@ -25,7 +25,7 @@ const ARRIVAL_RADIUS_METERS = 20;
 /** With more of the route left, a restroom within the arrival radius is behind a wall or under a bridge. */
 const MAX_ARRIVAL_REMAINING_METERS = 50;
 
-export interface RequestHistory {
+interface RequestHistory {
   lastOrigin: Coordinates;
   lastRecalculatedAtMs: number;
 }
@@ -85,8 +85,9 @@ export function shouldRecalculate(
   {lastOrigin, lastRecalculatedAtMs}: RequestHistory,
   nowMs: number,
 ): boolean {
-  const needsRoute =
-    !hasArrived(trip) && (!trip.progress || hasLeftRoute(trip));
+  const isKnownOffRoute =
+    hasLeftRoute(trip) && isReliableFix(trip.position, nowMs);
+  const needsRoute = !hasArrived(trip) && (!trip.progress || isKnownOffRoute);
   const canAnswerDiffer =
     getRouteFailure(trip) === 'unavailable' ||
     getDistanceMeters(lastOrigin, trip.position) >=

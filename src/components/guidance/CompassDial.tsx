@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
 
 import {Text} from '@/components/ui/Text';
-import type {Trip} from '@/models/trip';
+import type {Coordinates} from '@/models/apiTypes';
 
 import {CompassRing} from './CompassRing';
 import {DirectionArrow} from './DirectionArrow';
@@ -13,9 +13,14 @@ import {useTrueHeading} from './useTrueHeading';
 const DIAL_TO_SCREEN_HEIGHT_RATIO = 0.3;
 const ARROW_TO_DIAL_RATIO = 0.58;
 
-export function CompassDial({trip}: {trip: Trip}) {
+interface CompassDialProps {
+  position: Coordinates;
+  bearingDegrees: number;
+}
+
+export function CompassDial({position, bearingDegrees}: CompassDialProps) {
   const {t} = useTranslation('guidance');
-  const headingDegrees = useTrueHeading(trip.position);
+  const headingDegrees = useTrueHeading(position);
   const size = useSafeAreaFrame().height * DIAL_TO_SCREEN_HEIGHT_RATIO;
   return (
     <View className="items-center gap-2">
@@ -28,7 +33,7 @@ export function CompassDial({trip}: {trip: Trip}) {
             color="slate"
             headingDegrees={headingDegrees}
             size={size * ARROW_TO_DIAL_RATIO}
-            trip={trip}
+            bearingDegrees={bearingDegrees}
           />
         </View>
       </View>

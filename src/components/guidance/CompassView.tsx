@@ -44,7 +44,8 @@ export function CompassView({
   const name = useRestroomName(destination);
   const summary = useRestroomSummary(destination);
   const badges = useEntryBadges(destination);
-  const {distance, direction} = useGuidanceText().describeStraightLine(trip);
+  const {bearingDegrees, distance, direction} =
+    useGuidanceText().describeStraightLine(trip);
   const isOffline = reason === 'offline';
   const canOtherModeHelp =
     !isOffline || trip.answers.some(({mode}) => mode !== trip.mode);
@@ -74,7 +75,10 @@ export function CompassView({
           <TripWarnings purpose={purpose} trip={trip} />
         </View>
         <View className="grow items-center justify-center py-4">
-          <CompassDial trip={trip} />
+          <CompassDial
+            bearingDegrees={bearingDegrees}
+            position={trip.position}
+          />
           <Text className="mt-4" variant="hero">
             {distance}
           </Text>

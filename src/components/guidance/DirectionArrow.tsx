@@ -2,19 +2,14 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 
-import {
-  getBearingDegrees,
-  getCompassPoint,
-  getRelativeDirection,
-} from '@/models/compass';
-import {getDestination, type Trip} from '@/models/trip';
+import {getCompassPoint, getRelativeDirection} from '@/models/compass';
 import type {ColorToken} from '@/theme/tokens';
 import {useTheme} from '@/theme/useTheme';
 
 import {RotatingView} from './RotatingView';
 
 interface DirectionArrowProps {
-  trip: Trip;
+  bearingDegrees: number;
   /** Null draws the arrow with north at the top. */
   headingDegrees: number | null;
   color: ColorToken;
@@ -22,14 +17,13 @@ interface DirectionArrowProps {
 }
 
 export function DirectionArrow({
-  trip,
+  bearingDegrees,
   headingDegrees,
   color,
   size,
 }: DirectionArrowProps) {
   const {t} = useTranslation('guidance', {keyPrefix: 'compass'});
   const {colors} = useTheme();
-  const bearingDegrees = getBearingDegrees(trip.position, getDestination(trip));
   const label =
     headingDegrees === null
       ? t('arrow.northUp', {

@@ -53,5 +53,8 @@ export function PhaseBanner({phase, trip}: {phase: MapPhase; trip: Trip}) {
     .with({kind: 'awaitingRoute'}, {kind: 'finalApproach'}, () => (
       <StraightLineBanner trip={trip} />
     ))
+    .with({kind: 'joiningRoute'}, ({joinPoint}) => (
+      <StraightLineBanner joinPoint={joinPoint} trip={trip} />
+    ))
     .exhaustive();
 }

@@ -1,29 +1,35 @@
+import type {Coordinates} from '@/models/apiTypes';
 import {toCoordinates} from '@/models/geometry';
-import {getRemainingCoordinates} from '@/models/routeProgress';
+import {findJoinPoint, getRemainingCoordinates} from '@/models/routeProgress';
 import {getDestination, type Trip} from '@/models/trip';
 import {useServices} from '@/services/ServicesContext';
 import {useTheme} from '@/theme/useTheme';
 
-/** Solid along mapped ways, and dashed where it only points at the destination. */
+/** Solid along mapped ways, and dashed where it is only a straight line. */
 export function RouteLine({trip}: {trip: Trip}) {
   const {map} = useServices();
   const {colors} = useTheme();
-  const mappedCoordinates = trip.progress
-    ? getRemainingCoordinates(trip.progress)
-    : [];
-  const straightCoordinates = [
-    mappedCoordinates.at(-1) ?? trip.position,
-    getDestination(trip),
-  ].map(toCoordinates);
+  const {position, progress} = trip;
+  const joinPoint = progress && findJoinPoint(progress);
+  const mappedCoordinates = progress ? getRemainingCoordinates(progress) : [];
+
+  const renderStraightLine = (from: Coordinates, to: Coordinates) => (
+    <map.Polyline
+      isDashed
+      color={colors.slate}
+      coordinates={[from, to].map(toCoordinates)}
+      width={4}
+      zIndex={1}
+    />
+  );
+
   return (
     <>
-      <map.Polyline
-        isDashed
-        color={colors.slate}
-        coordinates={straightCoordinates}
-        width={4}
-        zIndex={1}
-      />
+      {joinPoint && renderStraightLine(progress.point, joinPoint)}
+      {renderStraightLine(
+        mappedCoordinates.at(-1) ?? position,
+        getDestination(trip),
+      )}
       {mappedCoordinates.length > 1 && (
         <>
           <map.Polyline

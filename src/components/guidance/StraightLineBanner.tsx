@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
+import type {Coordinates} from '@/models/apiTypes';
 import type {Trip} from '@/models/trip';
 
 import {Banner, BANNER_GRAPHIC_SIZE_PT} from './Banner';
@@ -7,10 +8,17 @@ import {DirectionArrow} from './DirectionArrow';
 import {useGuidanceText} from './useGuidanceText';
 import {useTrueHeading} from './useTrueHeading';
 
-export function StraightLineBanner({trip}: {trip: Trip}) {
+interface StraightLineBannerProps {
+  trip: Trip;
+  /** The arrow points here instead of at the destination. */
+  joinPoint?: Coordinates;
+}
+
+export function StraightLineBanner({trip, joinPoint}: StraightLineBannerProps) {
   const {t} = useTranslation('guidance');
   const headingDegrees = useTrueHeading(trip.position);
-  const {distance, direction} = useGuidanceText().describeStraightLine(trip);
+  const {bearingDegrees, distance, direction} =
+    useGuidanceText().describeStraightLine(trip, joinPoint);
   return (
     <Banner
       graphic={
@@ -18,7 +26,7 @@ export function StraightLineBanner({trip}: {trip: Trip}) {
           color="on-brand"
           headingDegrees={headingDegrees}
           size={BANNER_GRAPHIC_SIZE_PT}
-          trip={trip}
+          bearingDegrees={bearingDegrees}
         />
       }
       message={direction}

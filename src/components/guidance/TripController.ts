@@ -224,7 +224,7 @@ export class TripController {
       const routes = await this.store
         .get(servicesAtom)
         .apiClient.getRoutes(request, signal);
-      const answer = createRouteAnswer(routes, destinations, mode);
+      const answer = createRouteAnswer(request, destinations, routes);
       this.updateTrip(trip =>
         signal.aborted ? trip : addRouteAnswer(trip, answer, Date.now()),
       );

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {match} from 'ts-pattern';
 
 import {useFormatters} from '@/hooks/useFormatters';
+import type {Coordinates} from '@/models/apiTypes';
 import type {GuidancePhase} from '@/models/guidancePhase';
 import {findDepartureStep} from '@/models/routeProgress';
 import {getDestination, type Trip} from '@/models/trip';
@@ -21,6 +22,14 @@ export function useCurrentCue(trip: Trip, phase: GuidancePhase): GuidanceCue {
   const {t} = useTranslation('guidance');
   const {formatDistance} = useFormatters();
   const {describeStraightLine, getInstruction} = useGuidanceText();
+
+  function createStraightLineCue(
+    id: string,
+    joinPoint?: Coordinates,
+  ): GuidanceCue {
+    const {distance, direction} = describeStraightLine(trip, joinPoint);
+    return {id, message: joinForSpeech([distance, direction])};
+  }
 
   const cue = match(phase)
     .returnType<GuidanceCue>()
@@ -61,14 +70,14 @@ export function useCurrentCue(trip: Trip, phase: GuidancePhase): GuidanceCue {
       message: t(`compass.reason.${reason}`),
       haptic: 'warning',
     }))
+    .with({kind: 'joiningRoute'}, ({kind, joinPoint}) =>
+      createStraightLineCue(kind, joinPoint),
+    )
     .with(
       {kind: 'awaitingRoute'},
       {kind: 'compass'},
       {kind: 'finalApproach'},
-      ({kind}) => {
-        const {distance, direction} = describeStraightLine(trip);
-        return {id: kind, message: joinForSpeech([distance, direction])};
-      },
+      ({kind}) => createStraightLineCue(kind),
     )
     .exhaustive();
   return {...cue, id: [getDestination(trip).id, cue.id].join()};

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import {useFormatters} from '@/hooks/useFormatters';
-import type {RouteStep} from '@/models/apiTypes';
+import type {Coordinates, RouteStep} from '@/models/apiTypes';
 import {getBearingDegrees, getCompassPoint} from '@/models/compass';
 import {getDistanceMeters} from '@/models/geometry';
 import {getDestination, type Trip} from '@/models/trip';
@@ -11,15 +11,15 @@ export function useGuidanceText() {
   const {t} = useTranslation('guidance');
   const {formatDistance} = useFormatters();
 
-  function describeStraightLine(trip: Trip) {
-    const destination = getDestination(trip);
-    const compassPoint = getCompassPoint(
-      getBearingDegrees(trip.position, destination),
-    );
+  /** Describes the line to `joinPoint`, or to the destination without one. */
+  function describeStraightLine(trip: Trip, joinPoint?: Coordinates) {
+    const target = joinPoint ?? getDestination(trip);
+    const bearingDegrees = getBearingDegrees(trip.position, target);
     return {
-      distance: formatDistance(getDistanceMeters(trip.position, destination)),
-      direction: t('compass.straightLine', {
-        direction: t(`compass.point.${compassPoint}`),
+      bearingDegrees,
+      distance: formatDistance(getDistanceMeters(trip.position, target)),
+      direction: t(joinPoint ? 'compass.joinRoute' : 'compass.straightLine', {
+        direction: t(`compass.point.${getCompassPoint(bearingDegrees)}`),
       }),
     };
   }

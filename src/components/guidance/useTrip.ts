@@ -3,6 +3,7 @@ import {useEffect, useState} from 'react';
 
 import {isOnlineAtom} from '@/atoms/connectivity';
 import {positionAtom, positionCellAtom} from '@/atoms/location';
+import {useIsScreenActive} from '@/hooks/useIsScreenActive';
 
 import {TripController} from './TripController';
 import type {SelectCandidates} from './types';
@@ -10,6 +11,7 @@ import type {SelectCandidates} from './types';
 /** Connects a TripController to the position, the connection and `selectCandidates`. */
 export function useTrip(selectCandidates: SelectCandidates) {
   const store = useStore();
+  const isActive = useIsScreenActive();
   const [controller] = useState(() => new TripController(store));
   const trip = useAtomValue(controller.tripAtom);
   const isAwaitingCandidates =
@@ -22,17 +24,23 @@ export function useTrip(selectCandidates: SelectCandidates) {
     }
   }, [controller, isAwaitingCandidates, selectCandidates, store]);
 
-  useEffect(
-    () =>
-      store.sub(positionAtom, () =>
-        controller.handleFix(store.get(positionAtom)),
-      ),
-    [controller, store],
-  );
-  useEffect(
-    () => store.sub(isOnlineAtom, () => controller.recalculateIfNeeded()),
-    [controller, store],
-  );
+  // A covered screen must not recalculate from the fixes of the screen above it.
+  useEffect(() => {
+    if (!isActive) {
+      return;
+    }
+    const handleFix = () => controller.handleFix(store.get(positionAtom));
+    handleFix();
+    const unsubscribeFromPosition = store.sub(positionAtom, handleFix);
+    const unsubscribeFromConnection = store.sub(isOnlineAtom, () =>
+      controller.recalculateIfNeeded(),
+    );
+    return () => {
+      unsubscribeFromPosition();
+      unsubscribeFromConnection();
+    };
+  }, [controller, isActive, store]);
+
   useEffect(() => () => controller.stopTrip(), [controller]);
 
   return {trip, controller};

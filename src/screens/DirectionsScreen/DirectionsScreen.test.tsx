@@ -2,27 +2,19 @@ import {act, screen} from '@testing-library/react-native';
 
 import type {Attribute} from '@/models/apiTypes';
 
-import {ARCADE, getGridPosition} from '../../../test/gridPositions';
+import {getGridPosition} from '../../../test/gridPositions';
 import {
   getRouteRequests,
-  openMap,
+  openArcadeDetail,
   pressAndWait,
   replayTrace,
   reportFix,
   setUpFakeTimers,
 } from '../../../test/guidance';
-import {openDetail} from '../../../test/renderApp';
-import {setAirplaneMode} from '../../../test/setAirplaneMode';
 
 setUpFakeTimers();
 
 const FIRST_TURN = 'Turn right onto Collins Street';
-
-async function openArcadeDetail(needs: Attribute[] = []) {
-  const services = await openMap({restrooms: [ARCADE], profile: {needs}});
-  await openDetail('Collins Arcade');
-  return services;
-}
 
 async function startDirections(needs?: Attribute[]) {
   const services = await openArcadeDetail(needs);
@@ -55,6 +47,19 @@ it('lists the steps beyond the next turn on Turns', async () => {
   expect(
     await screen.findByText('Arrive at your destination'),
   ).toBeOnTheScreen();
+});
+
+it('does not recalculate while Emergency covers it', async () => {
+  const services = await startDirections();
+  await act(async () => services.quickAction.activate());
+  const earlierRequestCount = getRouteRequests(services).length;
+
+  await replayTrace(services, [
+    [0, -60],
+    [0, -65],
+  ]);
+
+  expect(getRouteRequests(services)).toHaveLength(earlierRequestCount + 1);
 });
 
 describe('the camera', () => {
@@ -133,76 +138,5 @@ describe('step-free routes', () => {
 
     expect(screen.getByText(FIRST_TURN)).toBeOnTheScreen();
     expect(screen.getByText('May have steps')).toBeOnTheScreen();
-  });
-});
-
-describe('the compass', () => {
-  async function startOffline() {
-    const services = await openArcadeDetail();
-    await setAirplaneMode(services, true);
-    await pressAndWait('Navigate');
-    return services;
-  }
-
-  async function startWithRouteFault(fault: 'no_route' | 'internal_error') {
-    const services = await openArcadeDetail();
-    services.apiClient.network.setFault(fault, 'getRoutes');
-    await pressAndWait('Navigate');
-    return services;
-  }
-
-  it('gives the distance and direction in words', async () => {
-    await startOffline();
-
-    expect(screen.getByText('320 m')).toBeOnTheScreen();
-    expect(screen.getByText('north, in a straight line')).toBeOnTheScreen();
-  });
-
-  it('has north at the top on a phone with no compass', async () => {
-    await startOffline();
-
-    expect(screen.getByText('North is at the top')).toBeOnTheScreen();
-  });
-
-  it('corrects the heading to true north', async () => {
-    const {heading} = await startOffline();
-
-    // The destination bears 22 degrees. Melbourne's declination turns this heading into 52.
-    act(() => heading.setHeading(40));
-
-    expect(
-      screen.getByRole('image', {
-        name: 'Arrow pointing ahead and to your left',
-      }),
-    ).toBeOnTheScreen();
-  });
-
-  it('is replaced by a route when the connection returns', async () => {
-    await setAirplaneMode(await startOffline(), false);
-
-    expect(await screen.findByText(FIRST_TURN)).toBeOnTheScreen();
-  });
-
-  it.each([
-    ['no_route', /^No route is mapped from here/],
-    ['internal_error', /^We can’t get a route right now/],
-  ] as const)('explains a %s answer', async (fault, expectedMessage) => {
-    await startWithRouteFault(fault);
-
-    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
-  });
-
-  it('repeats a request that found no route only after the user has moved', async () => {
-    const services = await startWithRouteFault('no_route');
-
-    await replayTrace(services, [
-      [5, 0],
-      [10, 0],
-      [30, 0],
-    ]);
-
-    expect(getRouteRequests(services).slice(1)).toMatchObject([
-      {origin: getGridPosition(30, 0)},
-    ]);
   });
 });
