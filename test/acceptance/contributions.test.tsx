@@ -7,8 +7,11 @@ import {
   openConfirmDetails,
   submitRestroom,
 } from '../contributionForms';
+import {setUpFakeTimers} from '../guidance';
 import {pressControl, renderApp} from '../renderApp';
 import {setAirplaneMode} from '../setAirplaneMode';
+
+setUpFakeTimers();
 
 it('check 3: shows a new restroom as Blue, with no confirmation', async () => {
   const {apiClient} = await renderApp();

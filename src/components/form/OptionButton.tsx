@@ -12,17 +12,14 @@ interface OptionButtonProps {
   accessibilityLabel?: string;
   isSelected: boolean;
   onSelect: () => void;
-  /** A minimum width that makes the options of one row equal, until a label needs more. */
-  className: string;
 }
 
-/** A large radio button for a wrapping row. */
+/** A large radio button for an OptionGroup. */
 export function OptionButton({
   label,
   accessibilityLabel = label,
   isSelected,
   onSelect,
-  className,
 }: OptionButtonProps) {
   const {haptics} = useServices();
   return (
@@ -31,9 +28,8 @@ export function OptionButton({
       accessibilityRole="radio"
       aria-checked={isSelected}
       className={clsx(
-        'min-h-12 max-w-full grow flex-row items-center justify-center gap-1.5 rounded-control border px-2 py-1',
+        'min-h-12 grow flex-row items-center justify-center gap-1 rounded-control border px-1',
         isSelected ? 'border-brand bg-brand' : 'border-outline bg-surface',
-        className,
       )}
       onPress={() => {
         haptics.playCue('selection');

@@ -8,6 +8,7 @@ import {Notice} from '@/components/ui/Notice';
 import {ScreenFooter} from '@/components/ui/ScreenFooter';
 import {Text} from '@/components/ui/Text';
 import {useAnnouncement} from '@/hooks/useAnnouncement';
+import {useIsLargeText} from '@/hooks/useIsLargeText';
 import {useRefusalReason} from '@/hooks/useRefusalReason';
 
 import type {Submission} from './useSubmission';
@@ -28,6 +29,7 @@ export function SubmitFooter({
 }: SubmitFooterProps) {
   const {t} = useTranslation('contributions');
   const isOnline = useAtomValue(isOnlineAtom);
+  const isLargeText = useIsLargeText();
   const getRefusalReason = useRefusalReason();
   const message = errorMessage ?? (refusal && getRefusalReason(refusal));
   useAnnouncement(message);
@@ -41,7 +43,7 @@ export function SubmitFooter({
           tone="danger"
         />
       )}
-      {message === undefined && !isOnline && (
+      {message === undefined && !isOnline && !isLargeText && (
         <Text
           className="mb-2 text-center"
           color="muted"

@@ -69,7 +69,7 @@ export function usePinPlacement(
       placePinAtFix();
       return store.sub(positionAtom, () => placePinAtFix());
     }
-  }, [needsFix]);
+  }, [needsFix, store]);
 
   return {
     isLocating: needsFix && access === 'precise',

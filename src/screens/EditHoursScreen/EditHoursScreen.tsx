@@ -6,6 +6,7 @@ import {View} from 'react-native';
 
 import {isSubscriberAtom} from '@/atoms/subscription';
 import {OptionButton} from '@/components/form/OptionButton';
+import {OptionGroup} from '@/components/form/OptionGroup';
 import {SubmitFooter} from '@/components/form/SubmitFooter';
 import {EmptyState} from '@/components/ui/EmptyState';
 import {Notice} from '@/components/ui/Notice';
@@ -40,22 +41,19 @@ export function EditHoursScreen({route}: ScreenProps<'EditHours'>) {
             tone="warning"
           />
         )}
-        <View
-          accessibilityLabel={t('scheduleType')}
-          accessibilityRole="radiogroup"
-          className="mt-2.5 flex-row flex-wrap gap-2">
-          <OptionButton
-            className="min-w-[48%]"
-            isSelected={!isAlwaysOpen}
-            label={t('setHours')}
-            onSelect={() => alwaysOpenField.onChange(false)}
-          />
-          <OptionButton
-            className="min-w-[48%]"
-            isSelected={isAlwaysOpen}
-            label={t('allDay')}
-            onSelect={() => alwaysOpenField.onChange(true)}
-          />
+        <View className="mt-2.5">
+          <OptionGroup label={t('scheduleType')}>
+            <OptionButton
+              isSelected={!isAlwaysOpen}
+              label={t('setHours')}
+              onSelect={() => alwaysOpenField.onChange(false)}
+            />
+            <OptionButton
+              isSelected={isAlwaysOpen}
+              label={t('allDay')}
+              onSelect={() => alwaysOpenField.onChange(true)}
+            />
+          </OptionGroup>
         </View>
         {!isAlwaysOpen && restroom.hours?.hoursType !== 'weekly' && (
           <Text className="mt-4" color="muted" variant="secondary">

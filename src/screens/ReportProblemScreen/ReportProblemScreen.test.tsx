@@ -1,7 +1,10 @@
 import {screen} from '@testing-library/react-native';
 
 import {createRestroom} from '../../../test/builders';
+import {setUpFakeTimers} from '../../../test/guidance';
 import {openDetail, pressControl, renderApp} from '../../../test/renderApp';
+
+setUpFakeTimers();
 
 async function openForm(closedReports = 0) {
   const {apiClient} = await renderApp({

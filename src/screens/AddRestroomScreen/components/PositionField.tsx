@@ -12,13 +12,14 @@ import {RestroomMarker} from '@/components/maps/RestroomMarker';
 import {Pin} from '@/components/restroom/Pin';
 import {IconButton} from '@/components/ui/IconButton';
 import {Text} from '@/components/ui/Text';
+import {useIsLargeText} from '@/hooks/useIsLargeText';
 import type {Restroom} from '@/models/apiTypes';
 import {getConfidenceLevel} from '@/models/confidence';
 import type {MapHandle} from '@/services/nativeViews';
-import {SHADOWS} from '@/theme/tokens';
 
 import type {AddRestroomValues} from '../formValues';
 import {usePinPlacement} from '../usePinPlacement';
+import {MapHint} from './MapHint';
 import {PinStatus} from './PinStatus';
 
 const PIN_SIZE_PT = 44;
@@ -50,8 +51,15 @@ export function PositionField({
       onPinMove();
     },
   );
+  const isLargeText = useIsLargeText();
+  const hint = t(isZoomedOut ? 'zoomHint' : 'mapHint');
   return (
     <View>
+      {isLargeText && (
+        <Text className="mb-2" variant="badge">
+          {hint}
+        </Text>
+      )}
       <View className="h-48 overflow-hidden rounded-card border border-divider bg-surface-tint">
         <BaseMap ref={mapRef} {...mapProps}>
           {nearbyRestrooms.map(restroom => (
@@ -69,16 +77,7 @@ export function PositionField({
           )}>
           <Pin level="blue" size={PIN_SIZE_PT} />
         </View>
-        {/* At the top, because the map's logo in the bottom corner must stay visible. */}
-        <View className="pointer-events-none absolute inset-x-2.5 top-2.5 items-start">
-          <View
-            className="rounded-button bg-surface px-3 py-1.5"
-            style={SHADOWS.floating}>
-            <Text variant="badge">
-              {t(isZoomedOut ? 'zoomHint' : 'mapHint')}
-            </Text>
-          </View>
-        </View>
+        {!isLargeText && <MapHint text={hint} />}
         <View className="absolute bottom-2.5 right-2.5">
           <IconButton
             isFloating

@@ -4,6 +4,7 @@ import {View} from 'react-native';
 
 import {FieldLabel} from '@/components/form/FieldLabel';
 import {OptionButton} from '@/components/form/OptionButton';
+import {OptionGroup} from '@/components/form/OptionGroup';
 import type {Attribute} from '@/models/apiTypes';
 import {ANSWERS, type AttributeAnswers} from '@/models/contributions';
 import {joinForSpeech} from '@/utils/joinText';
@@ -26,10 +27,7 @@ export function AttributeQuestion({
         description={t(`restroom:attribute.${attribute}.definition`)}
         label={question}
       />
-      <View
-        accessibilityLabel={question}
-        accessibilityRole="radiogroup"
-        className="flex-row flex-wrap gap-2">
+      <OptionGroup label={question}>
         {ANSWERS.map(answer => (
           <OptionButton
             key={answer}
@@ -37,13 +35,12 @@ export function AttributeQuestion({
               t(`confirm.answer.${answer}`),
               question,
             ])}
-            className="min-w-[31%]"
             isSelected={field.value === answer}
             label={t(`confirm.answer.${answer}`)}
             onSelect={() => field.onChange(answer)}
           />
         ))}
-      </View>
+      </OptionGroup>
     </View>
   );
 }

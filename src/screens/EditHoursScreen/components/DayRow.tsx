@@ -69,7 +69,15 @@ export function DayRow({
       <PeriodFields
         key={index}
         error={getPeriodError(period, earlierPeriods)}
-        leading={isFirst && daySwitch}
+        leading={
+          isFirst ? (
+            daySwitch
+          ) : (
+            <Text color="muted" variant="secondary">
+              {t('alsoOpen')}
+            </Text>
+          )
+        }
         period={period}
         periodName={periodName}
         trailing={

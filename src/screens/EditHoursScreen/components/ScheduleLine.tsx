@@ -3,8 +3,8 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
 interface ScheduleLineProps {
-  /** The day's switch. Without it the line keeps an equal indent. */
-  leading?: ReactNode;
+  /** The day's switch, or the label of a later period. */
+  leading: ReactNode;
   /** An icon button. */
   trailing: ReactNode;
   /** Gives `children` a row of their own. */
