@@ -91,6 +91,7 @@ it('copies a day’s hours to the chosen days', async () => {
 it('saves one day as open 24 hours', async () => {
   await pressAndWait('More options for Tuesday');
   await pressAndWait('Open 24 hours', 'switch');
+  await pressAndWait('Close');
 
   await expectSavedDays([MONDAY, createHoursRange(2, '00:00', '24:00')]);
 });
@@ -133,9 +134,10 @@ it('reopens with an edit that is still queued', async () => {
 it('saves nothing once the subscription has lapsed', async () => {
   jest.setSystemTime(Date.now() + 400 * DAY_MS);
   await advanceTime(60_000);
+  expect(screen.getByText(/your subscription isn’t active/)).toBeOnTheScreen();
 
   await pressAndWait('Save hours');
 
-  expect(screen.getByText(/your subscription isn’t active/)).toBeOnTheScreen();
+  expect(screen.getByRole('header', {name: 'Alcove Plus'})).toBeOnTheScreen();
   expect(services.apiClient.network.getPayloads('updateHours')).toEqual([]);
 });
