@@ -2,7 +2,7 @@ import {useEffect, useEffectEvent, useImperativeHandle, useState} from 'react';
 import {Pressable, View} from 'react-native';
 
 import type {Coordinates} from '@/models/apiTypes';
-import type {Camera, Viewport} from '@/models/geometry';
+import type {Camera} from '@/models/geometry';
 import type {
   MapComponents,
   MapMarkerProps,
@@ -10,27 +10,7 @@ import type {
   MapViewProps,
 } from '@/services/nativeViews';
 
-const SCREEN_WIDTH_PT = 390;
-const SCREEN_HEIGHT_PT = 844;
-
-export function createViewport({center, zoom}: Camera): Viewport {
-  const degreesPerPoint = 360 / (256 * 2 ** zoom);
-  const halfWidth = (SCREEN_WIDTH_PT / 2) * degreesPerPoint;
-  const halfHeight =
-    (SCREEN_HEIGHT_PT / 2) *
-    degreesPerPoint *
-    Math.cos((center.lat * Math.PI) / 180);
-  return {
-    center,
-    zoom,
-    bounds: [
-      center.lng - halfWidth,
-      center.lat - halfHeight,
-      center.lng + halfWidth,
-      center.lat + halfHeight,
-    ],
-  };
-}
+import {createViewport} from './createViewport';
 
 interface MountedMap {
   props: MapViewProps;

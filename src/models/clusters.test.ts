@@ -1,13 +1,27 @@
-import {createViewport} from '../../test/FakeMap';
+import {createViewport} from '../../test/createViewport';
 import {
   USER_POSITION,
   createConfirmedRestroom,
   createRestroom,
   offsetPosition,
 } from '../../test/builders';
-import {createClusterIndex, getMapItems} from './clusters';
+import type {Restroom} from './apiTypes';
+import {
+  type ClusterItem,
+  createClusterIndex,
+  getExpansionZoom,
+  getMapItems,
+} from './clusters';
 
 const viewport = createViewport({center: USER_POSITION, zoom: 16});
+
+function getFirstCluster(restrooms: Restroom[]): ClusterItem {
+  const [item] = getMapItems(createClusterIndex(restrooms, []), viewport);
+  if (item?.kind !== 'cluster') {
+    throw new Error(`expected a cluster, received ${item?.kind}`);
+  }
+  return item;
+}
 
 describe('getMapItems', () => {
   it('keeps restrooms that are far apart as pins', () => {
@@ -49,4 +63,43 @@ describe('getMapItems', () => {
       getMapItems(createClusterIndex(restrooms, []), largeViewport).length,
     ).toBeLessThan(100);
   });
+
+  it('shows the restrooms of another cell after a pan at the same zoom', () => {
+    const center = offsetPosition(20_000);
+    const restroom = createRestroom(center);
+    const index = createClusterIndex([createRestroom(), restroom], []);
+    getMapItems(index, viewport);
+
+    expect(
+      getMapItems(index, createViewport({center, zoom: 16})),
+    ).toMatchObject([{restroom}]);
+  });
+
+  it('keeps the id of a cluster when other restrooms load', () => {
+    const restrooms = [createRestroom(), createRestroom()];
+    const distantRestroom = createRestroom(offsetPosition(2000));
+
+    expect(getFirstCluster([distantRestroom, ...restrooms]).id).toBe(
+      getFirstCluster(restrooms).id,
+    );
+  });
+});
+
+describe('getExpansionZoom', () => {
+  it.each([
+    [60, 17],
+    [25, 18],
+    [12, 19],
+    [2, Infinity],
+  ])(
+    'splits restrooms %d m apart at zoom %d',
+    (distanceMeters, expectedZoom) => {
+      const cluster = getFirstCluster([
+        createRestroom(USER_POSITION),
+        createRestroom(offsetPosition(distanceMeters)),
+      ]);
+
+      expect(getExpansionZoom(cluster, viewport.zoom)).toBe(expectedZoom);
+    },
+  );
 });

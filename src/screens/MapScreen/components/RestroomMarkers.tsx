@@ -10,7 +10,7 @@ import {
   type ClusterItem,
   MAX_CLUSTER_ZOOM,
   createClusterIndex,
-  getClusterRestrooms,
+  getExpansionZoom,
   getMapItems,
 } from '@/models/clusters';
 import {getConfidenceLevel} from '@/models/confidence';
@@ -46,12 +46,9 @@ export function RestroomMarkers({
   const items = useMemo(() => getMapItems(index, viewport), [index, viewport]);
 
   function expandCluster(cluster: ClusterItem) {
-    const zoom = Math.max(
-      index.getClusterExpansionZoom(cluster.id),
-      Math.round(viewport.zoom) + 1,
-    );
+    const zoom = getExpansionZoom(cluster, viewport.zoom);
     if (zoom > maxZoom) {
-      onSelectStack(getClusterRestrooms(index, cluster));
+      onSelectStack(cluster.restrooms);
     } else {
       onZoom({center: cluster.coordinates, zoom});
     }
