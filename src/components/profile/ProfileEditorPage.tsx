@@ -2,11 +2,10 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {RevealButton} from '@/components/discretion/RevealButton';
+import {ConcealedFields} from '@/components/form/ConcealedFields';
 import {Button} from '@/components/ui/Button';
 import {Page} from '@/components/ui/Page';
 import {Text} from '@/components/ui/Text';
-import {useReveal} from '@/hooks/useReveal';
 
 import type {ProfileSection} from './SetupStep';
 
@@ -19,13 +18,12 @@ interface ProfileEditorPageProps {
 export function ProfileEditorPage({section, children}: ProfileEditorPageProps) {
   const {t} = useTranslation(['profile', 'common']);
   const navigation = useNavigation();
-  const {isRevealed, reveal} = useReveal();
   return (
     <Page
       footer={<Button label={t('common:done')} onPress={navigation.goBack} />}
       title={t(`${section}.screenTitle`)}>
       <Text color="muted">{t(`${section}.explanation`)}</Text>
-      {isRevealed ? children : <RevealButton onPress={reveal} />}
+      <ConcealedFields>{children}</ConcealedFields>
     </Page>
   );
 }

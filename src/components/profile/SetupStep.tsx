@@ -3,6 +3,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
+import {ConcealedFields} from '@/components/form/ConcealedFields';
 import {Button} from '@/components/ui/Button';
 import {Screen} from '@/components/ui/Screen';
 import {ScreenBody} from '@/components/ui/ScreenBody';
@@ -63,7 +64,7 @@ export function SetupStep({
           {t(`${section}.question`)}
         </Text>
         <Text color="muted">{t(`${section}.explanation`)}</Text>
-        {children}
+        <ConcealedFields>{children}</ConcealedFields>
       </ScreenBody>
       <ScreenFooter>
         <Button label={continueLabel} onPress={onContinue} />

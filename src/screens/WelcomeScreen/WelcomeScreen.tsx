@@ -1,3 +1,4 @@
+import {useIsCompactLayout} from '@/hooks/useIsCompactLayout';
 import Info from 'lucide-react-native/icons/info';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -8,6 +9,7 @@ import {View} from 'react-native';
 import {AppLogo} from '@/components/ui/AppLogo';
 import {Button} from '@/components/ui/Button';
 import {Notice} from '@/components/ui/Notice';
+import {QuickHideButton} from '@/components/ui/QuickHideButton';
 import {Screen} from '@/components/ui/Screen';
 import {ScreenBody} from '@/components/ui/ScreenBody';
 import {ScreenFooter} from '@/components/ui/ScreenFooter';
@@ -20,13 +22,17 @@ import {PrivacyPoint} from './components/PrivacyPoint';
 export function WelcomeScreen({navigation}: ScreenProps<'Welcome'>) {
   const {t} = useTranslation('profile', {keyPrefix: 'welcome'});
   const completeFirstRun = useCompleteFirstRun();
+  const isCompactLayout = useIsCompactLayout();
   return (
     <Screen>
       <ScreenBody>
-        <View className="mb-7 mt-8">
+        <View className="mb-7 mt-8 flex-row items-start justify-between">
           <AppLogo size={64} />
+          <QuickHideButton />
         </View>
-        <Text accessibilityRole="header" variant="display">
+        <Text
+          accessibilityRole="header"
+          variant={isCompactLayout ? 'title' : 'display'}>
           {t('title')}
         </Text>
         <Text className="mt-2.5" color="muted">
@@ -39,7 +45,7 @@ export function WelcomeScreen({navigation}: ScreenProps<'Welcome'>) {
           <Notice icon={Info} message={t('disclaimer')} />
         </View>
       </ScreenBody>
-      <ScreenFooter hasDivider={false}>
+      <ScreenFooter hasDivider={isCompactLayout}>
         <Button
           label={t('start')}
           onPress={() => navigation.navigate('SetupNeeds')}

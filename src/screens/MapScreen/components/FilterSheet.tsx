@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {categoryFilterAtom} from '@/atoms/map';
+import {ConcealedFields} from '@/components/form/ConcealedFields';
 import {SwitchRow} from '@/components/form/SwitchRow';
 import {Button} from '@/components/ui/Button';
 import {ButtonRow} from '@/components/ui/ButtonRow';
@@ -31,20 +32,22 @@ export function FilterSheet({isOpen, onClose}: SheetControlProps) {
       />
       <SectionHeading title={t('filter.roomType')} />
       <View className="mb-6 mt-2 flex-row flex-wrap gap-x-2 gap-y-1">
-        {ROOM_TYPES.map(roomType => (
-          <Chip
-            key={roomType}
-            accessibilityRole="checkbox"
-            isSelected={filter.roomTypes.includes(roomType)}
-            label={t(`restroom:roomType.${roomType}`)}
-            onPress={() =>
-              setFilter({
-                ...filter,
-                roomTypes: toggleItem(filter.roomTypes, roomType),
-              })
-            }
-          />
-        ))}
+        <ConcealedFields>
+          {ROOM_TYPES.map(roomType => (
+            <Chip
+              key={roomType}
+              accessibilityRole="checkbox"
+              isSelected={filter.roomTypes.includes(roomType)}
+              label={t(`restroom:roomType.${roomType}`)}
+              onPress={() =>
+                setFilter({
+                  ...filter,
+                  roomTypes: toggleItem(filter.roomTypes, roomType),
+                })
+              }
+            />
+          ))}
+        </ConcealedFields>
       </View>
       <ButtonRow>
         <Button
