@@ -6,6 +6,9 @@ test('a wheelchair profile avoids the stairway, and can switch to it', async ({
   app,
   page,
 }) => {
+  // On a busy machine the answer could miss the 3 s ranking timeout. Animations need a running clock.
+  await page.clock.setFixedTime(new Date());
+  await page.emulateMedia({reducedMotion: 'reduce'});
   await app.open({
     controls: {position: TOP_OF_STAIRWAY},
     storedValues: {

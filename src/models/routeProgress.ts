@@ -114,7 +114,7 @@ export function findJoinPoint({
     : undefined;
 }
 
-/** The next maneuver, or undefined past the end of the mapped way. */
+/** The next maneuver after the departure, or undefined past the end of the mapped way. */
 export function findNextStep({
   path,
   traveledMeters,
@@ -122,10 +122,7 @@ export function findNextStep({
   const reachedMeters = traveledMeters + STEP_TOLERANCE_METERS;
   const mappedMeters = path.points.at(-2)?.offsetMeters ?? 0;
   return reachedMeters < mappedMeters
-    ? path.steps.find(
-        ({maneuver, offsetMeters}) =>
-          maneuver !== 'depart' && offsetMeters > reachedMeters,
-      )
+    ? path.steps.slice(1).find(({offsetMeters}) => offsetMeters > reachedMeters)
     : undefined;
 }
 

@@ -3,6 +3,7 @@ import {
   type RankingInput,
   type RoutePreferences,
   selectDestination,
+  skipDestination,
 } from './destinationRanking';
 import type {PositionFix} from './geometry';
 import {findPath, type RouteAnswer} from './routeAnswer';
@@ -110,6 +111,21 @@ export function updatePreferences(
     ...trip,
     preferences: update(trip.preferences),
     allProfilePreferences: trip.allProfilePreferences.map(update),
+  };
+}
+
+/** An answer that came too late to change the first destination still orders the later ones. */
+export function advanceToNextDestination(trip: Trip): Trip {
+  const latestRanking = trip.answers.find(
+    ({mode, destinationIds}) => mode === trip.mode && destinationIds.length > 1,
+  );
+  return {
+    ...updatePreferences(trip, preferences =>
+      skipDestination(trip, preferences),
+    ),
+    rankingAnswer: latestRanking ?? trip.rankingAnswer,
+    rankingDeadlineMs: 0,
+    arrivedDestinationId: null,
   };
 }
 

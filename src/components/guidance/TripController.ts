@@ -1,22 +1,17 @@
 import {atom} from 'jotai';
 
-import {ApiProblemError} from '@/api/errors';
-import {type AppStore, servicesAtom} from '@/atoms/appStore';
+import type {AppStore} from '@/atoms/appStore';
 import {isOnlineAtom} from '@/atoms/connectivity';
-import {languageAtom} from '@/atoms/preferences';
 import {needsAtom, userKeyAtom} from '@/atoms/profile';
-import type {Coordinates, Restroom, TravelMode} from '@/models/apiTypes';
+import type {Restroom, TravelMode} from '@/models/apiTypes';
 import {
   ALL_PROFILE_PREFERENCES,
   createRoutePreferences,
-  skipDestination,
   toggleVariant,
 } from '@/models/destinationRanking';
 import type {PositionFix} from '@/models/geometry';
-import {createRouteAnswer, createRouteRequest} from '@/models/routeAnswer';
 import {
-  addRouteAnswer,
-  addRouteFailure,
+  advanceToNextDestination,
   createTrip,
   getDestination,
   reopenRanking,
@@ -38,16 +33,20 @@ import {
   synchronizeProgress,
 } from '@/models/tripTracking';
 
+import {RouteRequester} from './RouteRequester';
+
 /** Holds one screen's trip, applies taps and fixes to it, and sends its route requests. */
 export class TripController {
   /** Null until there is a position and a candidate. */
   readonly tripAtom = atom<Trip | null>(null);
+  private readonly requester: RouteRequester;
   private options: TripOptions;
-  private pendingRequests: AbortController | null = null;
-  private lastRequestOrigin: Coordinates | null = null;
   private lastRecalculatedAtMs = -Infinity;
 
   constructor(private readonly store: AppStore) {
+    this.requester = new RouteRequester(store, update =>
+      this.updateTrip(update),
+    );
     this.options = {
       mode: 'walking',
       preferences: createRoutePreferences(
@@ -79,8 +78,8 @@ export class TripController {
       return;
     }
     this.updateTrip(() => appendCandidates(trip, newCandidates));
-    if (!this.pendingRequests) {
-      void this.requestSingleRoutes('missing');
+    if (!this.requester.isPending) {
+      this.requestSingleRoutes('missing');
     }
   }
 
@@ -103,28 +102,22 @@ export class TripController {
 
   recalculateIfNeeded(): void {
     const trip = this.getTrip();
-    if (!trip || this.pendingRequests || !this.store.get(isOnlineAtom)) {
+    if (!trip || this.requester.isPending || !this.store.get(isOnlineAtom)) {
       return;
     }
     const history = {
-      lastOrigin: this.lastRequestOrigin ?? trip.origin,
+      lastOrigin: this.requester.lastOrigin ?? trip.origin,
       lastRecalculatedAtMs: this.lastRecalculatedAtMs,
     };
     if (shouldRecalculate(trip, history, Date.now())) {
       this.lastRecalculatedAtMs = Date.now();
-      void this.requestSingleRoutes('all');
+      this.requestSingleRoutes('all');
     }
   }
 
   selectNextDestination(): void {
-    this.updateTrip(trip => ({
-      ...updatePreferences(trip, preferences =>
-        skipDestination(trip, preferences),
-      ),
-      rankingDeadlineMs: 0,
-      arrivedDestinationId: null,
-    }));
-    void this.requestSingleRoutes('missing');
+    this.updateTrip(advanceToNextDestination);
+    this.requestSingleRoutes('missing');
   }
 
   selectMode(mode: TravelMode): void {
@@ -150,7 +143,7 @@ export class TripController {
 
   /** Keeps the user's choices for the next `offerCandidates`. */
   stopTrip(): void {
-    this.pendingRequests?.abort();
+    this.requester.abortRequests();
     this.options = this.getTrip() ?? this.options;
     this.store.set(this.tripAtom, null);
   }
@@ -172,72 +165,22 @@ export class TripController {
   }
 
   private async requestRanking(): Promise<void> {
-    const isAnswered = await this.sendRequests(({candidates}) => [candidates]);
-    if (isAnswered) {
-      await this.requestSingleRoutes('missing');
-    }
-  }
-
-  private requestSingleRoutes(scope: 'all' | 'missing'): Promise<boolean> {
-    return this.sendRequests(trip =>
-      selectDestinationsToRequest(trip, scope).map(destination => [
-        destination,
-      ]),
-    );
-  }
-
-  /** Replaces the pending requests by one for each destination list. Resolves to whether all were answered. */
-  private async sendRequests(
-    selectDestinationLists: (trip: Trip) => (readonly Restroom[])[],
-  ): Promise<boolean> {
     const trip = this.getTrip();
-    if (!trip) {
-      return false;
+    const isAnswered =
+      trip && (await this.requester.sendRequests(trip, [trip.candidates]));
+    if (isAnswered) {
+      this.requestSingleRoutes('missing');
     }
-    const requests = new AbortController();
-    this.pendingRequests?.abort();
-    this.pendingRequests = requests;
-    const results = await Promise.all(
-      selectDestinationLists(trip).map(destinations =>
-        this.sendRequest(trip, destinations, requests.signal),
-      ),
-    );
-    if (this.pendingRequests === requests) {
-      this.pendingRequests = null;
-    }
-    return !requests.signal.aborted && results.every(Boolean);
   }
 
-  private async sendRequest(
-    {position, mode}: Trip,
-    destinations: readonly Restroom[],
-    signal: AbortSignal,
-  ): Promise<boolean> {
-    const request = createRouteRequest(
-      position,
-      destinations,
-      mode,
-      this.store.get(languageAtom),
-    );
-    this.lastRequestOrigin = position;
-    try {
-      const routes = await this.store
-        .get(servicesAtom)
-        .apiClient.getRoutes(request, signal);
-      const answer = createRouteAnswer(request, destinations, routes);
-      this.updateTrip(trip =>
-        signal.aborted ? trip : addRouteAnswer(trip, answer, Date.now()),
+  private requestSingleRoutes(scope: 'all' | 'missing'): void {
+    const trip = this.getTrip();
+    if (trip) {
+      const destinations = selectDestinationsToRequest(trip, scope);
+      void this.requester.sendRequests(
+        trip,
+        destinations.map(destination => [destination]),
       );
-      return true;
-    } catch (error) {
-      const failure =
-        error instanceof ApiProblemError && error.problem.code === 'no_route'
-          ? 'noRoute'
-          : 'unavailable';
-      this.updateTrip(trip =>
-        signal.aborted ? trip : addRouteFailure(trip, destinations, failure),
-      );
-      return false;
     }
   }
 }

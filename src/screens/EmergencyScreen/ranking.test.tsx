@@ -22,8 +22,8 @@ const BASEMENT = createRestroomAt('Postal Hall basement', 100, 50, {
 });
 
 /** ARCADE stays nearest in a straight line, and MARKET becomes fastest. */
-async function openMapWithDetourToArcade() {
-  const services = await openMap({restrooms: RESTROOMS});
+async function openMapWithDetourToArcade(restrooms = RESTROOMS) {
+  const services = await openMap({restrooms});
   services.apiClient.getRouteDelaySeconds = ({lat}) =>
     lat === ARCADE.lat ? 600 : 0;
   return services;
@@ -70,6 +70,17 @@ it('routes to the next candidate on Next nearest', async () => {
 
   expect(getSlatePin('Market Lane')).toBeOnTheScreen();
   expect(screen.getByText('Turn left onto Collins Street')).toBeOnTheScreen();
+});
+
+it('orders Next nearest by the times in a late answer', async () => {
+  const {apiClient} = await openMapWithDetourToArcade([BASEMENT, ...RESTROOMS]);
+  apiClient.network.latencyMs = 3100;
+  await pressAndWait('Emergency');
+  await advanceTime(3100);
+
+  await pressAndWait('Next nearest');
+
+  expect(getSlatePin('Market Lane')).toBeOnTheScreen();
 });
 
 it('returns to the first candidate after the last', async () => {
