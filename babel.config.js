@@ -1,5 +1,3 @@
-const path = require('node:path');
-
 module.exports = {
   // The NativeWind preset also adds Reanimated's worklets plugin.
   presets: ['module:@react-native/babel-preset', 'nativewind/babel'],
@@ -10,7 +8,9 @@ module.exports = {
         [
           'module-resolver',
           {
-            alias: {'@': path.join(__dirname, 'src')},
+            // Checkouts share Metro's cache, so the output must hold no absolute path.
+            alias: {'@': './src'},
+            cwd: __dirname,
             extensions: ['.ts', '.tsx', '.json'],
           },
         ],
