@@ -1,4 +1,4 @@
-import {createNativeServices} from './src/services/native/createNativeServices';
 import {registerApp} from './registerApp';
+import {createNativeServices} from './src/services/native/createNativeServices';
 
 registerApp(createNativeServices);
