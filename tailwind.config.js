@@ -43,6 +43,8 @@ module.exports = {
       title: createFontSize(24, 30),
       heading: createFontSize(18, 24),
       body: createFontSize(16, 22),
+      // With a line height, iOS draws the text of a single-line field too low.
+      input: '1rem',
       secondary: createFontSize(14, 20),
       badge: createFontSize(13, 20),
     },

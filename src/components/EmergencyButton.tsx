@@ -4,10 +4,11 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import {useTranslation} from 'react-i18next';
 
 import {isNeutralWordingAtom} from '@/atoms/discretion';
-import {Icon} from '@/components/ui/Icon';
 import {Text} from '@/components/ui/Text';
 import {Touchable} from '@/components/ui/Touchable';
 import {SHADOWS} from '@/theme/tokens';
+
+import {InlineIcon} from './ui/InlineIcon';
 
 export function EmergencyButton({onPress}: {onPress: () => void}) {
   const {t} = useTranslation();
@@ -24,7 +25,7 @@ export function EmergencyButton({onPress}: {onPress: () => void}) {
       )}
       style={SHADOWS.floating}
       onPress={() => onPress()}>
-      <Icon color="white" icon={Navigation} />
+      <InlineIcon color="white" icon={Navigation} size={22} />
       <Text className="shrink" color="white" variant="heading">
         {t('emergency')}
       </Text>

@@ -6,14 +6,18 @@ import {isQuickHiddenAtom} from '@/atoms/discretion';
 import {useServices} from '@/services/ServicesContext';
 import {useTheme} from '@/theme/useTheme';
 
-/** Negative is measured from the bottom. This clears a screen's main action. */
-const TOAST_POSITION_PT = -120;
+import {useIsLargeText} from './useIsLargeText';
+
+/** Negative is measured from the bottom. This clears a screen's main actions, which stack when text is large. */
+const TOAST_POSITIONS_PT = {default: -120, largeText: -155};
 
 /** Returns a function that shows and announces a short message. */
 export function useToast(): (message: string) => void {
   const {colors} = useTheme();
   const {screenReader} = useServices();
   const store = useStore();
+  const position =
+    TOAST_POSITIONS_PT[useIsLargeText() ? 'largeText' : 'default'];
   return useCallback(
     message => {
       if (store.get(isQuickHiddenAtom)) {
@@ -29,12 +33,12 @@ export function useToast(): (message: string) => void {
         },
         duration: Toast.durations.LONG,
         opacity: 1,
-        position: TOAST_POSITION_PT,
+        position,
         shadow: false,
         textColor: colors.surface,
         textStyle: {fontFamily: 'PretendardStd-Medium', fontSize: 15},
       });
     },
-    [colors, screenReader, store],
+    [colors, position, screenReader, store],
   );
 }

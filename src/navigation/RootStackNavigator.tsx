@@ -28,6 +28,7 @@ import {SubscriptionScreen} from '@/screens/SubscriptionScreen';
 import {UnitsScreen} from '@/screens/UnitsScreen';
 import {WelcomeScreen} from '@/screens/WelcomeScreen';
 
+import {ScreenLayout} from './ScreenLayout';
 import type {RootStackParams} from './types';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
@@ -44,6 +45,7 @@ export function RootStackNavigator() {
   return (
     <Stack.Navigator
       initialRouteName={hasCompletedFirstRun ? 'Map' : 'Welcome'}
+      screenLayout={({children}) => <ScreenLayout>{children}</ScreenLayout>}
       screenOptions={{
         headerShown: false,
         animation: isMotionReduced ? 'none' : 'default',

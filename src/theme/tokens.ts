@@ -100,6 +100,10 @@ export const MAP_COLORS = {
 };
 
 export const SHADOWS = {
-  floating: {boxShadow: '0 2px 10px rgba(16, 20, 30, 0.16)'},
+  // The white ring marks the edge in dark mode, where a shadow is invisible.
+  floating: {
+    boxShadow:
+      '0 0 0 1px rgba(255, 255, 255, 0.13), 0 2px 10px rgba(16, 20, 30, 0.16)',
+  },
   pin: {boxShadow: '0 1px 3px rgba(16, 20, 30, 0.35)'},
 };

@@ -33,6 +33,7 @@ export function SubmitFooter({
   const getRefusalReason = useRefusalReason();
   const message = errorMessage ?? (refusal && getRefusalReason(refusal));
   useAnnouncement(message);
+  useAnnouncement(isOnline ? null : t('form.offline'));
   return (
     <ScreenFooter>
       {message !== undefined && (

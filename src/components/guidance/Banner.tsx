@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
 import {Text} from '@/components/ui/Text';
-import {useIsLargeText} from '@/hooks/useIsLargeText';
+import {useIsCompactLayout} from '@/hooks/useIsCompactLayout';
 
 export const BANNER_GRAPHIC_SIZE_PT = 48;
 
@@ -14,7 +14,7 @@ interface BannerProps {
   note?: string;
 }
 
-/** With large text, `note` and `message` take the full width so that the map stays visible. */
+/** In a compact layout, `note` and `message` take the full width so that the map stays visible. */
 export function Banner({
   graphic,
   title,
@@ -22,16 +22,16 @@ export function Banner({
   message,
   note,
 }: BannerProps) {
-  const isLargeText = useIsLargeText();
+  const isCompactLayout = useIsCompactLayout();
   const noteText = note !== undefined && (
     <Text color="on-brand" variant="secondary">
       {note}
     </Text>
   );
 
-  if (isLargeText) {
+  if (isCompactLayout) {
     return (
-      <View className="px-4 py-2">
+      <View accessible className="px-4 py-2">
         {noteText}
         <View className="flex-row items-center gap-3">
           {graphic}

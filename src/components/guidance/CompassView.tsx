@@ -1,36 +1,26 @@
-import RouteOff from 'lucide-react-native/icons/route-off';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {useEntryBadges} from '@/components/restroom/useRestroomBadges';
 import {BadgeRow} from '@/components/ui/BadgeRow';
-import {Button} from '@/components/ui/Button';
-import {Notice} from '@/components/ui/Notice';
 import {Screen} from '@/components/ui/Screen';
 import {ScreenBody} from '@/components/ui/ScreenBody';
 import {ScreenFooter} from '@/components/ui/ScreenFooter';
 import {ScreenHeader} from '@/components/ui/ScreenHeader';
 import {Text} from '@/components/ui/Text';
+import {useIsCompactLayout} from '@/hooks/useIsCompactLayout';
 import {useRestroomName} from '@/hooks/useRestroomName';
 import {useRestroomSummary} from '@/hooks/useRestroomSummary';
 import type {CompassReason} from '@/models/guidancePhase';
 import {getDestination} from '@/models/trip';
 
 import {CompassDial} from './CompassDial';
+import {CompassReasonNotice} from './CompassReasonNotice';
 import {TravelModeRow} from './TravelModeRow';
 import {TripActions} from './TripActions';
 import {TripWarnings} from './TripWarnings';
 import type {TripProps} from './types';
 import {useGuidanceText} from './useGuidanceText';
-
-const REASON_ICONS = {
-  offline: WifiOff,
-  unavailable: RouteOff,
-  noRoute: RouteOff,
-  noStepFreeRoute: TriangleAlert,
-};
 
 /** Straight-line guidance, for when there is no route to show. */
 export function CompassView({
@@ -49,29 +39,24 @@ export function CompassView({
   const isOffline = reason === 'offline';
   const canOtherModeHelp =
     !isOffline || trip.answers.some(({mode}) => mode !== trip.mode);
-  const isNearestSaved =
-    isOffline && purpose === 'emergency' && destination === trip.candidates[0];
+  const isCompactLayout = useIsCompactLayout();
+  // The arrow and distance must show without scrolling, unless the user has a choice to make.
+  const isReasonFirst = !isCompactLayout || reason === 'noStepFreeRoute';
+  const reasonNotice = (
+    <CompassReasonNotice
+      controller={controller}
+      purpose={purpose}
+      reason={reason}
+      trip={trip}
+    />
+  );
 
   return (
     <Screen>
       <ScreenHeader exitKind="close" title={t(`title.${purpose}`)} />
       <ScreenBody>
         <View className="gap-2">
-          <Notice
-            icon={REASON_ICONS[reason]}
-            message={t(
-              `compass.reason.${isNearestSaved ? 'offlineEmergency' : reason}`,
-            )}
-            tone="warning"
-          />
-          {reason === 'noStepFreeRoute' && (
-            <Button
-              isCompact
-              label={t('stepFree.showOtherRoute')}
-              variant="secondary"
-              onPress={() => controller.acceptSteps()}
-            />
-          )}
+          {isReasonFirst && reasonNotice}
           <TripWarnings purpose={purpose} trip={trip} />
         </View>
         <View className="grow items-center justify-center py-4">
@@ -85,7 +70,10 @@ export function CompassView({
           <Text className="text-center" color="muted">
             {direction}
           </Text>
-          <Text className="mt-4 text-center" variant="heading">
+          <Text
+            accessibilityRole="header"
+            className="mt-4 text-center"
+            variant="heading">
             {name}
           </Text>
           <Text className="mb-2 text-center" color="muted" variant="secondary">
@@ -93,13 +81,14 @@ export function CompassView({
           </Text>
           <BadgeRow badges={badges} />
         </View>
-        {canOtherModeHelp && (
-          <View className="-mb-5">
+        <View className="-mb-2 gap-2">
+          {!isReasonFirst && reasonNotice}
+          {canOtherModeHelp && (
             <TravelModeRow controller={controller} trip={trip} />
-          </View>
-        )}
+          )}
+        </View>
       </ScreenBody>
-      <ScreenFooter hasDivider={false}>
+      <ScreenFooter hasDivider={isCompactLayout || canOtherModeHelp}>
         <TripActions controller={controller} trip={trip} />
       </ScreenFooter>
     </Screen>

@@ -3,16 +3,16 @@ import List from 'lucide-react-native/icons/list';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, View} from 'react-native';
+import {View} from 'react-native';
 
 import {isOnlineAtom} from '@/atoms/connectivity';
+import {OptionButton} from '@/components/form/OptionButton';
+import {Spinner} from '@/components/ui/Spinner';
 import {Text} from '@/components/ui/Text';
 import type {PinLevel} from '@/models/confidence';
 import {getDestination} from '@/models/trip';
-import {useTheme} from '@/theme/useTheme';
 
 import {DestinationLine} from './DestinationLine';
-import {OptionButton} from './OptionButton';
 import {StepFreeSwitch} from './StepFreeSwitch';
 import {TravelModeRow} from './TravelModeRow';
 import {TripEstimate} from './TripEstimate';
@@ -28,7 +28,6 @@ export function RouteDetails({
   level,
 }: TripProps & {level: PinLevel}) {
   const {t} = useTranslation('guidance');
-  const {colors} = useTheme();
   const isOnline = useAtomValue(isOnlineAtom);
   const [isTurnListOpen, setIsTurnListOpen] = useState(false);
   const {mode, position, progress} = trip;
@@ -47,7 +46,7 @@ export function RouteDetails({
             <Text color="muted" variant="heading">
               {t('findingRoute')}
             </Text>
-            <ActivityIndicator aria-hidden color={colors.brand} />
+            <Spinner />
           </>
         )}
       </View>

@@ -1,14 +1,16 @@
 import {clsx} from 'clsx';
-import {useMemo, useState} from 'react';
+import {useMemo} from 'react';
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {BaseMap} from '@/components/maps/BaseMap';
 import {PositionMarker} from '@/components/maps/PositionMarker';
 import {RestroomMarker} from '@/components/maps/RestroomMarker';
+import {StatusBarScrim} from '@/components/maps/StatusBarScrim';
 import {ScreenFooter} from '@/components/ui/ScreenFooter';
 import {useBottomPadding} from '@/hooks/useBottomPadding';
 import {useIsLargeText} from '@/hooks/useIsLargeText';
+import {useMeasuredHeight} from '@/hooks/useMeasuredHeight';
 import {STREET_ZOOM} from '@/models/camera';
 import {getConfidenceLevel} from '@/models/confidence';
 import {toCoordinates} from '@/models/geometry';
@@ -17,7 +19,7 @@ import {getDestination} from '@/models/trip';
 import {SHADOWS} from '@/theme/tokens';
 
 import {ArrivalDetails} from './ArrivalDetails';
-import {MapControls} from './MapControls';
+import {GuidanceButtons} from './GuidanceButtons';
 import {PhaseBanner} from './PhaseBanner';
 import {RouteDetails} from './RouteDetails';
 import {RouteLine} from './RouteLine';
@@ -35,8 +37,8 @@ export function RouteView({
   const {top} = useSafeAreaInsets();
   const paddingBottom = useBottomPadding();
   const isLargeText = useIsLargeText();
-  const [bannerHeight, setBannerHeight] = useState(0);
-  const [panelHeight, setPanelHeight] = useState(0);
+  const [bannerHeight, measureBanner] = useMeasuredHeight();
+  const [panelHeight, measurePanel] = useMeasuredHeight();
   const padding = useMemo(
     () => ({top: bannerHeight, bottom: panelHeight}),
     [bannerHeight, panelHeight],
@@ -64,14 +66,13 @@ export function RouteView({
         <PositionMarker />
         <RestroomMarker isSelected level={level} restroom={destination} />
       </BaseMap>
+      <StatusBarScrim />
 
       <View
         className="max-h-[38%] px-4"
         pointerEvents="box-none"
         style={{paddingTop: top}}
-        onLayout={({nativeEvent}) =>
-          setBannerHeight(nativeEvent.layout.height)
-        }>
+        onLayout={measureBanner}>
         <ScrollView
           alwaysBounceVertical={false}
           className="mt-1 grow-0 rounded-card bg-brand"
@@ -80,7 +81,7 @@ export function RouteView({
         </ScrollView>
       </View>
 
-      <MapControls isFollowing={isFollowing} onRecenter={startFollowing} />
+      <GuidanceButtons isFollowing={isFollowing} onRecenter={startFollowing} />
 
       <View
         className={clsx(
@@ -88,7 +89,7 @@ export function RouteView({
           isLargeText && 'max-h-[46%]',
         )}
         style={{paddingBottom, ...SHADOWS.floating}}
-        onLayout={({nativeEvent}) => setPanelHeight(nativeEvent.layout.height)}>
+        onLayout={measurePanel}>
         <ScrollView
           alwaysBounceVertical={false}
           className="grow-0"
@@ -104,7 +105,7 @@ export function RouteView({
             />
           )}
         </ScrollView>
-        <ScreenFooter hasDivider={false}>
+        <ScreenFooter hasDivider={isLargeText}>
           <TripActions controller={controller} trip={trip} />
         </ScreenFooter>
       </View>

@@ -1,7 +1,6 @@
 import {StackActions, useNavigation} from '@react-navigation/native';
 import type {LucideIcon} from 'lucide-react-native';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator} from 'react-native';
 
 import {Button} from '@/components/ui/Button';
 import {EmptyState} from '@/components/ui/EmptyState';
@@ -9,7 +8,7 @@ import {Screen} from '@/components/ui/Screen';
 import {ScreenBody} from '@/components/ui/ScreenBody';
 import {ScreenFooter} from '@/components/ui/ScreenFooter';
 import {ScreenHeader} from '@/components/ui/ScreenHeader';
-import {useTheme} from '@/theme/useTheme';
+import {Spinner} from '@/components/ui/Spinner';
 
 interface StatusViewProps {
   icon: LucideIcon;
@@ -22,16 +21,13 @@ interface StatusViewProps {
 /** Says why guidance has not started. Place search always remains as a way forward. */
 export function StatusView({isBusy, action, ...content}: StatusViewProps) {
   const {t} = useTranslation('guidance');
-  const {colors} = useTheme();
   const navigation = useNavigation();
   return (
     <Screen>
       <ScreenHeader exitKind="close" />
       <ScreenBody>
         <EmptyState {...content}>
-          {isBusy && (
-            <ActivityIndicator aria-hidden color={colors.brand} size="large" />
-          )}
+          {isBusy && <Spinner size="large" />}
         </EmptyState>
       </ScreenBody>
       <ScreenFooter hasDivider={false}>

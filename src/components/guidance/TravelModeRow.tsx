@@ -4,7 +4,8 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {OptionButton} from './OptionButton';
+import {OptionButton} from '@/components/form/OptionButton';
+
 import type {TripProps} from './types';
 
 const MODES = [

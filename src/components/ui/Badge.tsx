@@ -2,9 +2,9 @@ import {clsx} from 'clsx';
 import type {LucideIcon} from 'lucide-react-native';
 import {View} from 'react-native';
 
-import {Icon} from './Icon';
+import {InlineIcon} from './InlineIcon';
 import {Text} from './Text';
-import {TONES, type Tone} from './tones';
+import {type Tone, TONES} from './tones';
 
 export interface BadgeProps {
   label: string;
@@ -20,7 +20,9 @@ export function Badge({label, tone = 'neutral', icon}: BadgeProps) {
         'min-h-6.5 max-w-full flex-row items-center gap-1 rounded-badge px-2 py-0.5',
         backgroundClass,
       )}>
-      {icon && <Icon icon={icon} color={color} size={14} strokeWidth={2.4} />}
+      {icon && (
+        <InlineIcon icon={icon} color={color} size={14} strokeWidth={2.4} />
+      )}
       <Text className="shrink" color={color} variant="badge">
         {label}
       </Text>

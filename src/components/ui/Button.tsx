@@ -1,10 +1,8 @@
 import {clsx} from 'clsx';
 import type {LucideIcon} from 'lucide-react-native';
-import {ActivityIndicator} from 'react-native';
 
-import {useTheme} from '@/theme/useTheme';
-
-import {Icon} from './Icon';
+import {InlineIcon} from './InlineIcon';
+import {Spinner} from './Spinner';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
@@ -40,7 +38,6 @@ export function Button({
   isLoading,
   className,
 }: ButtonProps) {
-  const {colors} = useTheme();
   const {backgroundClass, color} = VARIANTS[variant];
   return (
     <Touchable
@@ -54,8 +51,8 @@ export function Button({
       )}
       disabled={isDisabled}
       onPress={isLoading ? undefined : () => onPress()}>
-      {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {icon && !isLoading && <Icon icon={icon} color={color} size={20} />}
+      {isLoading && <Spinner color={color} />}
+      {icon && !isLoading && <InlineIcon icon={icon} color={color} size={20} />}
       <Text className="shrink text-center" color={color} weight="semibold">
         {label}
       </Text>

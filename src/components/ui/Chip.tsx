@@ -4,7 +4,7 @@ import {View} from 'react-native';
 
 import {SHADOWS} from '@/theme/tokens';
 
-import {Icon} from './Icon';
+import {InlineIcon} from './InlineIcon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
@@ -44,7 +44,7 @@ export function Chip({
           !isIconOnly && (isFloating ? 'px-3' : 'px-4'),
         )}
         style={isFloating && SHADOWS.floating}>
-        {icon && <Icon icon={icon} color={color} size={16} />}
+        {icon && <InlineIcon icon={icon} color={color} size={16} />}
         {!isIconOnly && (
           <Text
             className="shrink"

@@ -1,8 +1,10 @@
+import {clsx} from 'clsx';
 import type {LucideIcon} from 'lucide-react-native';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
 import {useAnnouncement} from '@/hooks/useAnnouncement';
+import {useIsCompactLayout} from '@/hooks/useIsCompactLayout';
 
 import {Icon} from './Icon';
 import {Text} from './Text';
@@ -17,23 +19,25 @@ interface EmptyStateProps {
 
 export function EmptyState({icon, title, message, children}: EmptyStateProps) {
   useAnnouncement(title);
+  const hasHalo = !useIsCompactLayout();
   return (
-    <View className="grow items-center justify-center py-6">
-      <View className="h-34 w-34 items-center justify-center rounded-full bg-surface-tint">
+    <View className="grow items-center justify-center py-4">
+      <View
+        className={clsx('rounded-full bg-surface-tint', hasHalo && 'mb-2 p-5')}>
         <View className="h-24 w-24 items-center justify-center rounded-full bg-brand-tint">
           <Icon icon={icon} color="brand" size={44} strokeWidth={1.7} />
         </View>
       </View>
       <Text
         accessibilityRole="header"
-        className="mt-6 max-w-full text-center"
+        className="mt-4 max-w-full text-center"
         variant="title">
         {title}
       </Text>
       <Text className="mt-2 max-w-full px-3 text-center" color="muted">
         {message}
       </Text>
-      {children && <View className="mt-6 max-w-full">{children}</View>}
+      {children && <View className="mt-5 min-w-48 max-w-full">{children}</View>}
     </View>
   );
 }

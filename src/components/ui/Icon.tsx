@@ -4,7 +4,7 @@ import {View} from 'react-native';
 import type {ColorToken} from '@/theme/tokens';
 import {useTheme} from '@/theme/useTheme';
 
-interface IconProps {
+export interface IconProps {
   icon: LucideIcon;
   color?: ColorToken;
   size?: number;

@@ -1,13 +1,12 @@
 import {BottomSheetModal, BottomSheetScrollView} from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import {type ComponentRef, type ReactNode, useEffect, useRef} from 'react';
+import {type ReactNode, useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useBottomPadding} from '@/hooks/useBottomPadding';
 import {useHardwareBack} from '@/hooks/useHardwareBack';
-import {useServices} from '@/services/ServicesContext';
 
 import {IconButton} from './IconButton';
 import {QuickHideButton} from './QuickHideButton';
@@ -15,6 +14,7 @@ import {SheetBackdrop} from './SheetBackdrop';
 import {SheetBackground} from './SheetBackground';
 import {SheetHandle} from './SheetHandle';
 import {Text} from './Text';
+import {useSheetFocus} from './useSheetFocus';
 
 /** The props of every sheet that a screen opens and closes. */
 export interface SheetControlProps {
@@ -40,11 +40,10 @@ export function Sheet({
   children,
 }: SheetProps) {
   const {t} = useTranslation();
-  const {screenReader} = useServices();
   const {top} = useSafeAreaInsets();
   const paddingBottom = useBottomPadding();
   const modalRef = useRef<BottomSheetModal>(null);
-  const titleRef = useRef<ComponentRef<typeof Text>>(null);
+  const {titleRef, setIsShown} = useSheetFocus(isOpen);
   const isPresentedRef = useRef(false);
 
   useEffect(() => {
@@ -68,13 +67,10 @@ export function Sheet({
       handleComponent={SheetHandle}
       stackBehavior="push"
       topInset={top}
-      onChange={index => {
-        if (index === 0 && titleRef.current) {
-          screenReader.moveFocus(titleRef.current);
-        }
-      }}
+      onChange={index => setIsShown(index === 0)}
       onDismiss={() => {
         isPresentedRef.current = false;
+        setIsShown(false);
         onClose();
       }}>
       <BottomSheetScrollView>
@@ -97,12 +93,14 @@ export function Sheet({
                 </Text>
               )}
             </View>
-            <QuickHideButton />
-            <IconButton
-              accessibilityLabel={t('close')}
-              icon={X}
-              onPress={onClose}
-            />
+            <View className="flex-row self-start">
+              <QuickHideButton />
+              <IconButton
+                accessibilityLabel={t('close')}
+                icon={X}
+                onPress={onClose}
+              />
+            </View>
           </View>
           {children}
         </View>

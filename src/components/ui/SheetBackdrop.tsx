@@ -3,6 +3,9 @@ import {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 
+/** Above 0.5, the dark text of the status bar has a contrast under 4.5:1. */
+const BACKDROP_OPACITY = 0.48;
+
 export function SheetBackdrop(props: BottomSheetBackdropProps) {
   return (
     <BottomSheetBackdrop
@@ -13,7 +16,7 @@ export function SheetBackdrop(props: BottomSheetBackdropProps) {
       accessibilityHint={null}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
-      opacity={0.56}
+      opacity={BACKDROP_OPACITY}
     />
   );
 }

@@ -1,6 +1,9 @@
 import {clsx} from 'clsx';
-import type {ReactNode} from 'react';
-import {Pressable, type PressableProps} from 'react-native';
+import {useSetAtom} from 'jotai';
+import {type ReactNode, useRef} from 'react';
+import {Pressable, type PressableProps, type View} from 'react-native';
+
+import {recordPressAtom} from '@/atoms/sheets';
 
 export interface TouchableProps extends PressableProps {
   accessibilityLabel: string;
@@ -12,13 +15,21 @@ export function Touchable({
   accessibilityRole = 'button',
   className,
   disabled,
+  onPress,
   ...pressableProps
 }: TouchableProps) {
+  const controlRef = useRef<View>(null);
+  const recordPress = useSetAtom(recordPressAtom);
   return (
     <Pressable
+      ref={controlRef}
       accessibilityRole={accessibilityRole}
       className={clsx('active:opacity-60', disabled && 'opacity-40', className)}
       disabled={disabled}
+      onPress={event => {
+        recordPress(controlRef);
+        onPress?.(event);
+      }}
       {...pressableProps}
     />
   );

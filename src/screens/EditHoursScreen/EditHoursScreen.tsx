@@ -46,12 +46,12 @@ export function EditHoursScreen({route}: ScreenProps<'EditHours'>) {
             <OptionButton
               isSelected={!isAlwaysOpen}
               label={t('setHours')}
-              onSelect={() => alwaysOpenField.onChange(false)}
+              onPress={() => alwaysOpenField.onChange(false)}
             />
             <OptionButton
               isSelected={isAlwaysOpen}
               label={t('allDay')}
-              onSelect={() => alwaysOpenField.onChange(true)}
+              onPress={() => alwaysOpenField.onChange(true)}
             />
           </OptionGroup>
         </View>

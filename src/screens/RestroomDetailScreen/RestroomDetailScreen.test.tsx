@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import dayjs from 'dayjs';
 
 import type {Restroom} from '@/models/apiTypes';
@@ -10,7 +10,12 @@ import {
   createTally,
   createWeeklyHours,
 } from '../../../test/builders';
+import {
+  confirmWheelchairAccess,
+  openConfirmDetails,
+} from '../../../test/contributionForms';
 import {openDetail, pressControl, renderApp} from '../../../test/renderApp';
+import {setAirplaneMode} from '../../../test/setAirplaneMode';
 
 async function renderDetail(overrides: Partial<Restroom>) {
   await renderApp({restrooms: [createRestroom(overrides)]});
@@ -95,4 +100,17 @@ it('always shows the disclaimer', async () => {
   await renderDetail({});
 
   expect(screen.getByText(/^Not medical advice/)).toBeOnTheScreen();
+});
+
+it('says that the user’s answers are waiting, until they are sent', async () => {
+  const waitingMessage = /^Your answers are saved on this phone/;
+  const services = await renderApp({restrooms: [createRestroom()]});
+  await openConfirmDetails();
+  await setAirplaneMode(services, true);
+  await confirmWheelchairAccess();
+  expect(await screen.findByText(waitingMessage)).toBeOnTheScreen();
+
+  await setAirplaneMode(services, false);
+
+  await waitFor(() => expect(screen.queryByText(waitingMessage)).toBeNull());
 });

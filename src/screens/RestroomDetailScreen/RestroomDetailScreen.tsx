@@ -9,7 +9,7 @@ import {ScreenBody} from '@/components/ui/ScreenBody';
 import {ScreenFooter} from '@/components/ui/ScreenFooter';
 import {ScreenHeader} from '@/components/ui/ScreenHeader';
 import {useCurrentRestroom} from '@/hooks/useCurrentRestroom';
-import {useIsLargeText} from '@/hooks/useIsLargeText';
+import {useIsCompactLayout} from '@/hooks/useIsCompactLayout';
 import {usePositionWatch} from '@/hooks/usePositionWatch';
 import {useReveal} from '@/hooks/useReveal';
 import type {ScreenProps} from '@/navigation/types';
@@ -32,7 +32,7 @@ export function RestroomDetailScreen({
   const {t} = useTranslation('detail');
   const restroom = useCurrentRestroom(route.params.restroom);
   const {isRevealed, reveal} = useReveal();
-  const isLargeText = useIsLargeText();
+  const isCompactLayout = useIsCompactLayout();
   return (
     <Screen>
       <ScreenHeader />
@@ -49,10 +49,10 @@ export function RestroomDetailScreen({
           <RevealButton onPress={reveal} />
         )}
         <CorrectionsSection restroom={restroom} />
-        {isLargeText && <Disclaimer className="mt-4" />}
+        {isCompactLayout && <Disclaimer className="mt-4" />}
       </ScreenBody>
       <ScreenFooter>
-        {!isLargeText && <Disclaimer className="mb-2.5 text-center" />}
+        {!isCompactLayout && <Disclaimer className="mb-2.5 text-center" />}
         <ButtonRow>
           <Button
             label={t('confirm')}

@@ -1,4 +1,4 @@
-import {useIsCompactLayout} from '@/hooks/useIsCompactLayout';
+import {clsx} from 'clsx';
 import Info from 'lucide-react-native/icons/info';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -15,6 +15,7 @@ import {ScreenBody} from '@/components/ui/ScreenBody';
 import {ScreenFooter} from '@/components/ui/ScreenFooter';
 import {Text} from '@/components/ui/Text';
 import {useCompleteFirstRun} from '@/hooks/useCompleteFirstRun';
+import {useIsCompactLayout} from '@/hooks/useIsCompactLayout';
 import type {ScreenProps} from '@/navigation/types';
 
 import {PrivacyPoint} from './components/PrivacyPoint';
@@ -26,7 +27,11 @@ export function WelcomeScreen({navigation}: ScreenProps<'Welcome'>) {
   return (
     <Screen>
       <ScreenBody>
-        <View className="mb-7 mt-8 flex-row items-start justify-between">
+        <View
+          className={clsx(
+            'flex-row items-start justify-between',
+            isCompactLayout ? 'mb-4 mt-3' : 'mb-7 mt-8',
+          )}>
           <AppLogo size={64} />
           <QuickHideButton />
         </View>

@@ -37,7 +37,7 @@ export function AttributeQuestion({
             ])}
             isSelected={field.value === answer}
             label={t(`confirm.answer.${answer}`)}
-            onSelect={() => field.onChange(answer)}
+            onPress={() => field.onChange(answer)}
           />
         ))}
       </OptionGroup>

@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {isOnlineAtom} from '@/atoms/connectivity';
 import {Notice} from '@/components/ui/Notice';
 import {SectionHeading} from '@/components/ui/SectionHeading';
+import {useAnnouncement} from '@/hooks/useAnnouncement';
 import type {Contribution} from '@/models/contributions';
 
 import {ContributionRow} from './ContributionRow';
@@ -21,6 +22,7 @@ export function PendingSection({
 }: PendingSectionProps) {
   const {t} = useTranslation('contributions', {keyPrefix: 'queue'});
   const isOnline = useAtomValue(isOnlineAtom);
+  useAnnouncement(isOnline ? null : t('offline'));
   // The sending order changes with each failure, and the rows must not.
   const oldestFirst = [...contributions].sort(
     (first, second) => first.createdAtMs - second.createdAtMs,

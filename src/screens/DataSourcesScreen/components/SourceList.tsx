@@ -13,6 +13,8 @@ import {Text} from '@/components/ui/Text';
 import {useFormatters} from '@/hooks/useFormatters';
 import {useServices} from '@/services/ServicesContext';
 
+import {SourceLink} from './SourceLink';
+
 export function SourceList() {
   const {t} = useTranslation(['settings', 'common']);
   const {apiClient} = useServices();
@@ -61,11 +63,7 @@ export function SourceList() {
       </Text>
       <Text variant="secondary">{attribution}</Text>
       {disclaimer !== null && <Text variant="secondary">{disclaimer}</Text>}
-      {url !== null && (
-        <Text selectable color="brand" variant="secondary">
-          {url}
-        </Text>
-      )}
+      {url !== null && <SourceLink url={url} />}
       <Text color="muted" variant="secondary">
         {t('sources.updated', {age: formatAge(Date.parse(importedAt), nowMs)})}
       </Text>

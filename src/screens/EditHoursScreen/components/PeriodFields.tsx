@@ -1,10 +1,10 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 
 import {FieldError} from '@/components/form/FieldError';
 import {Text} from '@/components/ui/Text';
-import {useIsLargeText} from '@/hooks/useIsLargeText';
+import {useIsCompactLayout} from '@/hooks/useIsCompactLayout';
 import {
   canBeOvernight,
   type Period,
@@ -16,8 +16,6 @@ import {joinForSpeech} from '@/utils/joinText';
 import {InlineSwitch} from './InlineSwitch';
 import {ScheduleLine} from './ScheduleLine';
 import {TimeField} from './TimeField';
-
-const MIN_ONE_LINE_WIDTH_PT = 360;
 
 interface PeriodFieldsProps {
   /** Names the period for screen readers and the time picker. */
@@ -38,8 +36,7 @@ export function PeriodFields({
   onChange,
 }: PeriodFieldsProps) {
   const {t} = useTranslation('hours');
-  const {width} = useWindowDimensions();
-  const isStacked = useIsLargeText() || width < MIN_ONE_LINE_WIDTH_PT;
+  const isStacked = useIsCompactLayout();
   return (
     <View>
       <ScheduleLine isStacked={isStacked} leading={leading} trailing={trailing}>

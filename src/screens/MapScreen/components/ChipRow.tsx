@@ -1,8 +1,10 @@
+import {useAtomValue} from 'jotai';
 import List from 'lucide-react-native/icons/list';
 import MapIcon from 'lucide-react-native/icons/map';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 
+import {isOnlineAtom} from '@/atoms/connectivity';
 import {Chip} from '@/components/ui/Chip';
 
 import {ConnectionBadge} from './ConnectionBadge';
@@ -17,14 +19,14 @@ interface ChipRowProps {
 
 export function ChipRow({isListShown, onToggleList}: ChipRowProps) {
   const {t} = useTranslation('map');
+  const isOnline = useAtomValue(isOnlineAtom);
   return (
-    <View
-      className="flex-row flex-wrap items-center justify-center"
-      pointerEvents="box-none">
+    <View className="items-center" pointerEvents="box-none">
       <ScrollView
         horizontal
-        className="grow basis-3/5"
-        contentContainerClassName="gap-2 py-1 pl-4"
+        alwaysBounceHorizontal={false}
+        className="w-full grow-0"
+        contentContainerClassName="grow items-center gap-2 px-4 py-1"
         showsHorizontalScrollIndicator={false}>
         <Chip
           isFloating
@@ -34,11 +36,13 @@ export function ChipRow({isListShown, onToggleList}: ChipRowProps) {
         />
         <NeedsChip />
         <FilterChip />
-        <View className="-ml-1.5">
+        <View className="-mx-1.5 grow items-start">
           <LegendChip />
         </View>
+        {isOnline && <ConnectionBadge />}
       </ScrollView>
-      <ConnectionBadge />
+      {/* The offline warning must not scroll out of view. */}
+      {!isOnline && <ConnectionBadge />}
     </View>
   );
 }

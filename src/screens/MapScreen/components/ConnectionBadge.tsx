@@ -18,8 +18,8 @@ export function ConnectionBadge() {
   return (
     <View
       className={clsx(
-        'min-h-9 max-w-[95%] flex-row items-center gap-1.5 rounded-card px-3',
-        isOnline ? 'mr-4 bg-surface' : 'mb-2 bg-warning-tint',
+        'min-h-9 flex-row items-center gap-1.5 rounded-card px-3',
+        isOnline ? 'bg-surface' : 'mb-2 max-w-[92%] bg-warning-tint',
       )}
       style={SHADOWS.floating}>
       {!isOnline && <Icon color="warning" icon={WifiOff} size={16} />}

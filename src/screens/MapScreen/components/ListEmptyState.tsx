@@ -1,5 +1,6 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import Funnel from 'lucide-react-native/icons/funnel';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
@@ -11,7 +12,8 @@ import {ScreenBody} from '@/components/ui/ScreenBody';
 import {SkeletonRows} from '@/components/ui/SkeletonRows';
 
 import type {MapResults} from '../useMapResults';
-import {LocationPromptCard} from './LocationPromptCard';
+import {ListActions} from './ListActions';
+import {LocationPromptActions} from './LocationPromptActions';
 
 const STATUS_ICONS = {
   zoomedOut: ZoomIn,
@@ -30,19 +32,28 @@ export function ListEmptyState({
   results: {status, needsStartingPlace},
   onLocate,
 }: ListEmptyStateProps) {
-  const {t} = useTranslation('map', {keyPrefix: 'status'});
+  const {t} = useTranslation('map');
   if (needsStartingPlace) {
-    return <LocationPromptCard onLocate={onLocate} />;
+    return (
+      <ScreenBody>
+        <EmptyState
+          icon={MapPinOff}
+          message={t('locationPrompt.message')}
+          title={t('locationPrompt.title')}
+        />
+        <LocationPromptActions onLocate={onLocate} />
+      </ScreenBody>
+    );
   }
   return (
     <ScreenBody>
       {status ? (
         <EmptyState
           icon={STATUS_ICONS[status.kind]}
-          message={t(`${status.kind}.message`)}
-          title={t(`${status.kind}.title`)}>
+          message={t(`status.${status.kind}.message`)}
+          title={t(`status.${status.kind}.title`)}>
           <Button
-            label={t(`${status.kind}.action`)}
+            label={t(`status.${status.kind}.action`)}
             variant="secondary"
             onPress={status.onAction}
           />
@@ -50,6 +61,7 @@ export function ListEmptyState({
       ) : (
         <SkeletonRows />
       )}
+      {status && <ListActions className="justify-center" onLocate={onLocate} />}
     </ScreenBody>
   );
 }

@@ -6,7 +6,7 @@ import type {Restroom} from '@/models/apiTypes';
 import type {MapCamera} from '../useMapCamera';
 import type {MapResults} from '../useMapResults';
 import {LocationPromptCard} from './LocationPromptCard';
-import {MapControls} from './MapControls';
+import {MapButtons} from './MapButtons';
 import {PinPreviewSheet} from './PinPreviewSheet';
 import {StatusPill} from './StatusPill';
 
@@ -31,8 +31,10 @@ export function MapOverlay({
   const showsLocationPrompt = results.needsStartingPlace && !selectedRestroom;
   return (
     <View className="flex-1" pointerEvents="box-none">
-      {!showsLocationPrompt && <StatusPill results={results} />}
-      <MapControls onLocate={camera.locateUser} />
+      {!showsLocationPrompt && !selectedRestroom && (
+        <StatusPill results={results} />
+      )}
+      <MapButtons onLocate={camera.locateUser} />
       <View className="shrink" pointerEvents="box-none" onLayout={onCardLayout}>
         {showsLocationPrompt && (
           <LocationPromptCard onLocate={camera.locateUser} />

@@ -15,6 +15,7 @@ import {sortByBestMatch, sortByDistance} from '@/models/sorting';
 
 import type {MapCamera} from '../useMapCamera';
 import type {MapResults} from '../useMapResults';
+import {ListActions} from './ListActions';
 import {ListEmptyState} from './ListEmptyState';
 import {ListHeader, type SortOrder} from './ListHeader';
 import {RestroomRow} from './RestroomRow';
@@ -84,7 +85,11 @@ export function RestroomList({
                 })}
                 onSort={setSortOrder}
               />
-              <StatusPill results={results} />
+              <ListActions
+                className="-mt-1 border-b border-divider"
+                onLocate={locateUser}
+              />
+              <StatusPill className="mt-3" results={results} />
             </>
           }
           maintainVisibleContentPosition={{disabled: true}}

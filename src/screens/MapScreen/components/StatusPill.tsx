@@ -1,3 +1,4 @@
+import {clsx} from 'clsx';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -10,8 +11,10 @@ import type {MapResults} from '../useMapResults';
 
 export function StatusPill({
   results: {status, isLoading, hiddenSummary},
+  className,
 }: {
   results: MapResults;
+  className?: string;
 }) {
   const {t} = useTranslation('map');
   const progressMessage = isLoading ? t('status.loading') : hiddenSummary;
@@ -22,7 +25,10 @@ export function StatusPill({
   }
   return (
     <View
-      className="mb-2 max-w-[92%] flex-row flex-wrap items-center justify-center self-center rounded-[24px] bg-surface px-4"
+      className={clsx(
+        'mb-2 max-w-[92%] flex-row flex-wrap items-center justify-center self-center rounded-[24px] bg-surface px-4',
+        className,
+      )}
       style={SHADOWS.floating}>
       <Text
         className="shrink py-2 text-center"

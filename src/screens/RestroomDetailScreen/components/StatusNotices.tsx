@@ -8,11 +8,18 @@ import {Notice} from '@/components/ui/Notice';
 import {useIsQueued} from '@/hooks/useIsQueued';
 import type {Restroom} from '@/models/apiTypes';
 import {isReportedClosed} from '@/models/confidence';
+import {findPending} from '@/models/contributions';
+import {contributionStateAtom} from '@/offline/contributionQueue';
 
 export function StatusNotices({restroom}: {restroom: Restroom}) {
   const {t} = useTranslation(['detail', 'restroom']);
   const nowMs = useAtomValue(nowMsAtom);
   const isQueued = useIsQueued(restroom);
+  const pendingConfirmation = findPending(
+    useAtomValue(contributionStateAtom),
+    'confirmation',
+    restroom.id,
+  );
   return (
     <>
       {isReportedClosed(restroom, nowMs) && (
@@ -24,11 +31,11 @@ export function StatusNotices({restroom}: {restroom: Restroom}) {
           tone="danger"
         />
       )}
-      {isQueued && (
+      {(isQueued || pendingConfirmation) && (
         <Notice
           className="mt-3.5"
           icon={Clock}
-          message={t('waiting')}
+          message={t(isQueued ? 'waiting' : 'answersWaiting')}
           title={t('restroom:waiting')}
         />
       )}

@@ -22,7 +22,7 @@ export function SearchField({text, onChangeText}: SearchFieldProps) {
         accessibilityLabel={t('fieldLabel')}
         autoComplete="off"
         autoCorrect={false}
-        className="min-h-12 min-w-0 flex-1 pl-4 font-regular text-body text-foreground"
+        className="min-h-12 min-w-0 flex-1 pl-4 font-regular text-input text-foreground"
         maxLength={MAX_QUERY_LENGTH}
         placeholder={t('fieldLabel')}
         placeholderTextColor={colors.muted}

@@ -4,26 +4,24 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
 import {isSpeechEnabledAtom} from '@/atoms/speech';
+import {MapControls} from '@/components/maps/MapControls';
 import {IconButton} from '@/components/ui/IconButton';
-import {QuickHideButton} from '@/components/ui/QuickHideButton';
 
-interface MapControlsProps {
+interface GuidanceButtonsProps {
   isFollowing: boolean;
   onRecenter: () => void;
 }
 
-/** A column at the map's edge, which wraps into a row when large text leaves little of the map. */
-export function MapControls({isFollowing, onRecenter}: MapControlsProps) {
+export function GuidanceButtons({
+  isFollowing,
+  onRecenter,
+}: GuidanceButtonsProps) {
   const {t} = useTranslation('guidance');
   const [isSpeechEnabled, setIsSpeechEnabled] = useAtom(isSpeechEnabledAtom);
   return (
-    <View
-      className="min-h-18 flex-1 flex-wrap content-end justify-end gap-3 px-4 py-3"
-      pointerEvents="box-none">
-      <QuickHideButton isFloating />
+    <MapControls className="min-h-18">
       <IconButton
         isFloating
         accessibilityLabel={t(
@@ -39,6 +37,6 @@ export function MapControls({isFollowing, onRecenter}: MapControlsProps) {
         icon={isFollowing ? LocateFixed : Locate}
         onPress={onRecenter}
       />
-    </View>
+    </MapControls>
   );
 }
