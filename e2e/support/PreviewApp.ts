@@ -22,6 +22,8 @@ interface ScreenPoint {
 
 const LONG_PRESS_DURATION_MS = 1200;
 const FINGER_SPACING_PX = 60;
+/** A measurement reaches the DOM through an observer, a timeout and a render. */
+const STABLE_FRAME_COUNT = 4;
 
 /** The simulated phone in a page. Its storage and controls survive `page.reload()`. */
 export class PreviewApp {
@@ -90,6 +92,33 @@ export class PreviewApp {
       touchPoints: [],
     });
     await session.detach();
+  }
+
+  /** Waits until the fonts have loaded and the DOM has stopped changing. */
+  async waitForRendering(): Promise<void> {
+    await this.page.evaluate(async requiredFrameCount => {
+      await document.fonts.ready;
+      let stableFrameCount = 0;
+      const observer = new MutationObserver(mutations => {
+        // Each GPS fix redraws the route, so the map is never stable.
+        const isMapOnly = mutations.every(({target}) =>
+          target.parentElement?.closest('.map-view'),
+        );
+        if (!isMapOnly) {
+          stableFrameCount = 0;
+        }
+      });
+      observer.observe(document, {
+        attributes: true,
+        childList: true,
+        subtree: true,
+      });
+      while (stableFrameCount < requiredFrameCount) {
+        await new Promise(requestAnimationFrame);
+        stableFrameCount += 1;
+      }
+      observer.disconnect();
+    }, STABLE_FRAME_COUNT);
   }
 
   /** Waits until every map tile has loaded or failed. */

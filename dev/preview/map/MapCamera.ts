@@ -51,11 +51,13 @@ export class MapCamera {
   moveTo(
     {
       center,
-      zoom = this.map.getZoom(),
+      zoom: requestedZoom = this.map.getZoom(),
     }: {center: LatLngExpression; zoom?: number},
     {padding, isAnimationEnabled}: CameraOptions,
   ): void {
     const {map} = this;
+    // At a fractional zoom, Leaflet scales the tiles and their labels.
+    const zoom = Math.round(requestedZoom);
     const mapCenter = map.unproject(
       map.project(center, zoom).subtract(getCenterOffset(padding)),
       zoom,

@@ -29,10 +29,3 @@
 .leaflet-map-pane .map-marker svg {
   z-index: auto;
 }
-
-/* Leaflet's additive blending draws white seams at a fractional zoom. Overlapping tiles have none. */
-.map-view .leaflet-container img.leaflet-tile {
-  min-width: 256.5px;
-  min-height: 256.5px;
-  mix-blend-mode: normal;
-}

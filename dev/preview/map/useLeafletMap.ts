@@ -66,7 +66,6 @@ export function useLeafletMap({
     const leafletMap = new LeafletMap(container, {
       minZoom: MIN_ZOOM,
       maxZoom: MAX_ZOOM,
-      zoomSnap: 0,
       zoomControl: false,
       attributionControl: false,
       boxZoom: false,
@@ -83,13 +82,18 @@ export function useLeafletMap({
       coordinates => reportLongPress(coordinates),
     );
 
-    const resizeObserver = new ResizeObserver(() => {
+    const updateSize = () => {
       // A covered screen has no size in the browser; on a phone it keeps its size.
       if (container.clientHeight > 0) {
         leafletMap.invalidateSize();
         reportViewport(camera);
       }
-    });
+    };
+    // react-native-web calls onLayout from a timeout, even after an unmount, and
+    // FlashList throws if a new viewport has removed that row by then.
+    const resizeObserver = new ResizeObserver(() =>
+      requestAnimationFrame(() => setTimeout(updateSize)),
+    );
     resizeObserver.observe(container);
 
     cameraRef.current = camera;
@@ -110,6 +114,7 @@ export function useLeafletMap({
         map?.[name].disable();
       }
     }
+    map?.getContainer().setAttribute('tabindex', isInteractive ? '0' : '-1');
   }, [map, isInteractive]);
 
   useImperativeHandle(ref, () => {

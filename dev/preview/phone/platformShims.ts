@@ -10,6 +10,17 @@ export function defineCurrentlyFocusedInput(): void {
   });
 }
 
+/** Keeps keyboard focus, the browser's counterpart of screen-reader focus, out of a view that becomes `aria-hidden`. */
+export function makeHiddenViewsInert(): void {
+  new MutationObserver(mutations => {
+    for (const {target} of mutations) {
+      if (target instanceof HTMLElement) {
+        target.inert = target.ariaHidden === 'true';
+      }
+    }
+  }).observe(document.body, {attributeFilter: ['aria-hidden'], subtree: true});
+}
+
 export function applyFontScale(fontScale: number): void {
   // Only type is sized in rem, so this scales text and nothing else.
   document.documentElement.style.fontSize = `${fontScale * DEFAULT_FONT_SIZE_PX}px`;

@@ -4,6 +4,7 @@ import {RouteSimulator} from '../controls/RouteSimulator';
 import {createPreviewServices} from '../services/createPreviewServices';
 import {
   defineCurrentlyFocusedInput,
+  makeHiddenViewsInert,
   simulateReturnFromSettings,
 } from './platformShims';
 import type {Simulator} from './SimulatorContext';
@@ -18,6 +19,7 @@ export function startSimulator(): Simulator {
   const services = createPreviewServices(store);
   const routeSimulator = new RouteSimulator(store);
   defineCurrentlyFocusedInput();
+  makeHiddenViewsInert();
 
   window.setInterval(() => {
     if (store.getState().isWalking) {
