@@ -10,7 +10,7 @@ import enAu from './locales/en-AU.json';
 import enCa from './locales/en-CA.json';
 import {es} from './locales/es';
 import {fr} from './locales/fr';
-import {type Messages, applyNeutralWording} from './neutralWording';
+import {applyNeutralWording, type Messages} from './neutralWording';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
