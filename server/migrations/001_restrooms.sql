@@ -2,7 +2,6 @@
 
 CREATE EXTENSION IF NOT EXISTS postgis;
 CREATE EXTENSION IF NOT EXISTS pg_trgm;
-CREATE EXTENSION IF NOT EXISTS unaccent;
 
 -- In ascending precedence: a field comes from the highest tier that states it.
 CREATE TYPE source_tier AS ENUM ('openStreetMap', 'government', 'community', 'moderator');

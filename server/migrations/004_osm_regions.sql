@@ -17,8 +17,3 @@ CREATE TABLE osm_dataset (
 );
 
 INSERT INTO osm_dataset DEFAULT VALUES;
-
--- Down Migration
-
-DROP TABLE osm_dataset;
-DROP TABLE osm_regions;

@@ -20,7 +20,3 @@ CREATE INDEX basemap_features_geometry_index ON basemap_features USING gist (geo
 CREATE INDEX basemap_features_zoom_14_index ON basemap_features USING gist (geometry) WHERE min_zoom <= 14;
 CREATE INDEX basemap_features_zoom_11_index ON basemap_features USING gist (geometry) WHERE min_zoom <= 11;
 CREATE INDEX basemap_features_zoom_8_index ON basemap_features USING gist (geometry) WHERE min_zoom <= 8;
-
--- Down Migration
-
-DROP TABLE basemap_features;

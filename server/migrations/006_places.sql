@@ -163,8 +163,3 @@ BEGIN
   END IF;
 END
 $$;
-
--- Down Migration
-
-DROP FUNCTION suggest_place_words, find_places;
-DROP TABLE place_words, place_terms, places, state_records, place_records;

@@ -13,7 +13,3 @@ CREATE TABLE source_listings (
 
 -- The comparison of an area's previous file with the new one.
 CREATE INDEX source_listings_area_index ON source_listings (source_id, area);
-
--- Down Migration
-
-DROP TABLE source_listings;

@@ -24,7 +24,7 @@ const SHUTDOWN_TIMEOUT_MS = 10_000;
 
 // Every wait is bounded, so that overload or a silent database gives a 503
 // before the app's 10 s timeout instead of a backlog.
-const REQUEST_POOL_OPTIONS: PoolConfig = {
+export const REQUEST_POOL_OPTIONS: PoolConfig = {
   max: 10,
   connectionTimeoutMillis: 2000,
   lock_timeout: 2000,

@@ -1,11 +1,10 @@
 import {type Request, Router} from 'express';
 import ngeohash from 'ngeohash';
-import PQueue from 'p-queue';
 import type {Pool} from 'pg';
 
 import type {Coordinates} from '../apiTypes.js';
-import {ApiError} from '../http/ApiError.js';
-import {getRestroomsJson} from '../restrooms/restroomQueries.js';
+import {createBoundedQueue} from '../boundedQueue.js';
+import {getRestroomJsons} from '../restrooms/restroomQueries.js';
 import {findNearestPlaceName} from '../search/findNearestPlaceName.js';
 import type {TileService} from '../tiles/tileService.js';
 import {estimateTileBytes} from './regionSize.js';
@@ -33,7 +32,7 @@ async function getRegionJson(
   geohashes: string[],
 ): Promise<string> {
   const name = await findNearestPlaceName(pool, getCenter(geohashes));
-  const restroomsJson = await getRestroomsJson(pool, geohashes);
+  const restroomsJson = `[${(await getRestroomJsons(pool, geohashes)).join()}]`;
   const tiles = await listRegionTiles(pool, geohashes);
   const estimatedBytes =
     Buffer.byteLength(restroomsJson) +
@@ -46,19 +45,16 @@ export function createRegionsRouter(
   tileService: TileService,
 ): Router {
   // One region at a time, so that these long requests hold one database connection.
-  const queue = new PQueue({concurrency: 1});
+  const queue = createBoundedQueue({
+    name: 'region',
+    concurrency: 1,
+    maxWaitingCount: MAX_QUEUED_REGIONS,
+  });
   return Router().get(
     '/regions',
     async (request: GetRegionRequest, response) => {
-      if (queue.size >= MAX_QUEUED_REGIONS) {
-        throw new ApiError(
-          'service_unavailable',
-          `region queue is at its limit of ${MAX_QUEUED_REGIONS} requests`,
-        );
-      }
-      const regionJson = await queue.add(
-        () => getRegionJson(pool, tileService, request.query.geohash),
-        {throwOnTimeout: true},
+      const regionJson = await queue.runTask(() =>
+        getRegionJson(pool, tileService, request.query.geohash),
       );
       response.type('json').set('Cache-Control', 'no-cache').send(regionJson);
     },

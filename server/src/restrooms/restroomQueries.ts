@@ -14,17 +14,18 @@ const SELECT_STATE_SQL = `
   SELECT id, is_visible AS "isVisible", merged_into_id AS "mergedIntoId"
   FROM restrooms WHERE id = $1`;
 
-/** The visible restrooms under the geohash prefixes, as the text of a JSON array in a stable order. */
-export async function getRestroomsJson(
+/** The JSON text of each visible restroom under the geohash prefixes, in a stable order. */
+export async function getRestroomJsons(
   database: Queryable,
   geohashes: readonly string[],
-): Promise<string> {
-  const {rows} = await database.query<{items: string | null}>({
-    name: 'get-restrooms-json',
+): Promise<string[]> {
+  const {rows} = await database.query<[string]>({
+    name: 'get-restroom-jsons',
+    rowMode: 'array',
     // '~' sorts after every geohash character. The subquery hides the array's
     // length from the planner, which then reuses one plan for every request.
     text: `
-      SELECT string_agg(response_json, ',') AS items
+      SELECT response_json
       FROM unnest((SELECT $1::text[])) AS prefix
       CROSS JOIN LATERAL (
         SELECT response_json FROM restroom_responses
@@ -33,7 +34,7 @@ export async function getRestroomsJson(
       ) AS cell`,
     values: [getDisjointPrefixes(geohashes)],
   });
-  return `[${rows[0]?.items ?? ''}]`;
+  return rows.map(([json]) => json);
 }
 
 /** Returns hidden and merged restrooms too. */

@@ -5,9 +5,10 @@ import type {AddRestroomRequest} from '../apiTypes.js';
 import {sendContributionResult} from '../contributions/sendContributionResult.js';
 import type {JsonRequest} from '../http/JsonRequest.js';
 import {addRestroom} from './addRestroom.js';
-import {getRestroomsJson} from './restroomQueries.js';
+import {encodeRestroomList} from './encodeRestroomList.js';
+import {getRestroomJsons} from './restroomQueries.js';
 
-type GetRestroomsRequest = Request<object, string, never, {geohash: string[]}>;
+type GetRestroomsRequest = Request<object, Buffer, never, {geohash: string[]}>;
 
 export function createRestroomsRouter(
   pool: Pool,
@@ -16,11 +17,11 @@ export function createRestroomsRouter(
   const router = Router();
 
   router.get('/restrooms', async (request: GetRestroomsRequest, response) => {
-    const restroomsJson = await getRestroomsJson(pool, request.query.geohash);
+    const restroomJsons = await getRestroomJsons(pool, request.query.geohash);
     response
       .type('json')
       .set('Cache-Control', 'no-cache')
-      .send(`{"restrooms":${restroomsJson}}`);
+      .send(encodeRestroomList(restroomJsons));
   });
 
   router.post(

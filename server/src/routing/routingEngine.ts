@@ -1,41 +1,29 @@
-import PQueue from 'p-queue';
 import type {Pool} from 'pg';
 
 import type {Route, RouteRequest} from '../apiTypes.js';
-import {ApiError} from '../http/ApiError.js';
+import {createBoundedQueue} from '../boundedQueue.js';
 import {watchActiveGraph} from './activeGraph.js';
 import {findRoutes} from './findRoutes.js';
 import {createTrip, isLongTrip} from './travelLimits.js';
 
 // Valhalla runs on Node's 4 worker threads. Long trips get one, so they cannot delay a search for
 // the nearest restroom, and one stays free for file access and compression.
-const SHORT_TRIP_LIMITS = {concurrency: 2, maxWaitingCount: 32};
-const LONG_TRIP_LIMITS = {concurrency: 1, maxWaitingCount: 4};
+const SHORT_TRIP_LIMITS = {
+  name: 'short trip',
+  concurrency: 2,
+  maxWaitingCount: 32,
+};
+const LONG_TRIP_LIMITS = {
+  name: 'long trip',
+  concurrency: 1,
+  maxWaitingCount: 4,
+};
 
 export type RoutingEngine = {
   findRoutes: (request: RouteRequest) => Promise<Route[]>;
   /** Resolves when the accepted requests have finished. */
   close: () => Promise<void>;
 };
-
-function createBoundedQueue({
-  concurrency,
-  maxWaitingCount,
-}: typeof SHORT_TRIP_LIMITS) {
-  const queue = new PQueue({concurrency});
-  return {
-    runTask(task: () => Promise<Route[]>): Promise<Route[]> {
-      if (queue.size >= maxWaitingCount) {
-        throw new ApiError(
-          'service_unavailable',
-          `The routing queue is full: ${queue.size} requests are waiting`,
-        );
-      }
-      return queue.add(task, {throwOnTimeout: true});
-    },
-    waitUntilIdle: () => queue.onIdle(),
-  };
-}
 
 export function createRoutingEngine({
   pool,
@@ -51,9 +39,7 @@ export function createRoutingEngine({
   return {
     async findRoutes(request) {
       const trip = createTrip(request);
-      const queue = isLongTrip(trip, request.mode)
-        ? longTripQueue
-        : shortTripQueue;
+      const queue = isLongTrip(trip) ? longTripQueue : shortTripQueue;
       return queue.runTask(async () =>
         findRoutes(await graph.getActor(), trip, request),
       );

@@ -39,10 +39,8 @@ export function queryBasemap<Row extends QueryResultRow>(
   parameters: unknown[],
 ): Promise<Row[]> {
   return withTransaction(pool, async client => {
-    // PostGIS cost estimates trigger JIT compilation and parallel plans, which take cores from other requests.
-    await client.query(
-      'SET LOCAL jit = off; SET LOCAL max_parallel_workers_per_gather = 0',
-    );
+    // PostGIS cost estimates trigger parallel plans, which take cores from other requests.
+    await client.query('SET LOCAL max_parallel_workers_per_gather = 0');
     const {rows} = await client.query<Row>(sql, parameters);
     return rows;
   });

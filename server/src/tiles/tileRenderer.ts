@@ -3,11 +3,11 @@ import {extname} from 'node:path';
 import {fileURLToPath} from 'node:url';
 
 import {LRUCache} from 'lru-cache';
-import PQueue from 'p-queue';
 import type {Pool} from 'pg';
 import workerpool from 'workerpool';
 
 import type {TileCoordinate, TileStyle} from '../apiTypes.js';
+import {createBoundedQueue} from '../boundedQueue.js';
 import {ApiError} from '../http/ApiError.js';
 import type {Label} from './labels/label.js';
 import {
@@ -62,7 +62,11 @@ function rethrowWorkerError(error: unknown): never {
 
 export function createTileRenderer(pool: Pool) {
   const workers = createWorkerPool();
-  const queue = new PQueue({concurrency: RENDER_CONCURRENCY});
+  const queue = createBoundedQueue({
+    name: 'tile',
+    concurrency: RENDER_CONCURRENCY,
+    maxWaitingCount: MAX_QUEUED_TILES,
+  });
   const labelBlocks = new LRUCache<string, Label[], TileCoordinate>({
     max: MAX_CACHED_LABEL_BLOCKS,
     ignoreFetchAbort: true,
@@ -112,27 +116,18 @@ export function createTileRenderer(pool: Pool) {
 
   return {
     /** Resolves to a PNG, or to null when the tile has nothing to draw. */
-    async renderTile(
+    renderTile(
       version: string,
       style: TileStyle,
       tile: TileCoordinate,
     ): Promise<Uint8Array | null> {
-      if (queue.size >= MAX_QUEUED_TILES) {
-        throw new ApiError(
-          'service_unavailable',
-          `tile queue is at its limit of ${MAX_QUEUED_TILES} tiles`,
-        );
-      }
-      return queue.add(
-        () => renderPng(version, style, tile).catch(rethrowWorkerError),
-        {
-          throwOnTimeout: true,
-        },
+      return queue.runTask(() =>
+        renderPng(version, style, tile).catch(rethrowWorkerError),
       );
     },
 
     async close(): Promise<void> {
-      await queue.onIdle();
+      await queue.waitUntilIdle();
       await workers.terminate();
     },
   };

@@ -1,3 +1,5 @@
+import {hasStationWord} from '../../geography/stationNames.js';
+
 const STREET_TYPES = new Map(
   Object.entries({
     Alley: 'Aly',
@@ -61,9 +63,7 @@ export function abbreviateStreetName(name: string): string {
 
 /** OpenStreetMap names a station after its street or suburb, which alone would read as that street or suburb. */
 export function getStationLabel(name: string): string {
-  return /\b(station|terminal|gare)\b/i.test(name)
-    ? name
-    : `${abbreviateStreetName(name)} Station`;
+  return hasStationWord(name) ? name : `${abbreviateStreetName(name)} Station`;
 }
 
 export function wrapText(text: string): string[] {
