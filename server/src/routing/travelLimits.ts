@@ -6,8 +6,6 @@ import type {Trip} from './snapping.js';
 type TravelLimits = {
   /** A destination farther than this in a straight line is unreachable. */
   maxDistanceMeters: number;
-  /** A trip with a destination farther than this is queued apart from short trips. */
-  longTripMeters: number;
   /** A point farther than this from any usable way is unreachable. */
   maxSnapMeters: number;
 };
@@ -15,15 +13,17 @@ type TravelLimits = {
 const TRAVEL_LIMITS: Record<TravelMode, TravelLimits> = {
   walking: {
     maxDistanceMeters: 50_000,
-    longTripMeters: 5000,
     maxSnapMeters: 300,
   },
   driving: {
     maxDistanceMeters: 500_000,
-    longTripMeters: 5000,
     maxSnapMeters: 1000,
   },
 };
+
+const MAX_SHORT_TRIP_NEAREST_METERS = 5000;
+/** In an outer suburb, the last of Emergency's 20 destinations is often over 5 km away. */
+const MAX_SHORT_TRIP_FARTHEST_METERS = 10_000;
 
 /** Drops the destinations beyond the mode's distance limit, and throws if none remains. */
 export function createTrip({origin, destinations, mode}: RouteRequest): Trip {
@@ -43,13 +43,13 @@ export function createTrip({origin, destinations, mode}: RouteRequest): Trip {
   };
 }
 
-export function isLongTrip(
-  {origin, destinations}: Trip,
-  mode: TravelMode,
-): boolean {
-  return destinations.some(
-    ({point}) =>
-      getDistanceMeters(origin.point, point) >
-      TRAVEL_LIMITS[mode].longTripMeters,
+/** Long trips are queued apart from short trips. */
+export function isLongTrip({origin, destinations}: Trip): boolean {
+  const distancesMeters = destinations.map(({point}) =>
+    getDistanceMeters(origin.point, point),
+  );
+  return (
+    Math.min(...distancesMeters) > MAX_SHORT_TRIP_NEAREST_METERS ||
+    Math.max(...distancesMeters) > MAX_SHORT_TRIP_FARTHEST_METERS
   );
 }
