@@ -3,7 +3,7 @@ import {statSync} from 'node:fs';
 import {Command, Option} from 'commander';
 import type {Pool} from 'pg';
 
-import {createPool} from '../database/pool.js';
+import {withPool} from '../database/withPool.js';
 import {formatImportCounts} from '../imports/importCounts.js';
 import {ImportError} from '../imports/ImportError.js';
 import {importOsmExtracts} from '../imports/osm/importOsmExtracts.js';
@@ -34,12 +34,10 @@ async function runImport(
 ): Promise<void> {
   assertFilesExist(filePaths);
   const settings = readSettings(process.env);
-  const pool = createPool(settings.databaseUrl);
-  try {
-    console.log(await importFiles({pool, settings, filePaths}));
-  } finally {
-    await pool.end();
-  }
+  const report = await withPool(settings.databaseUrl, pool =>
+    importFiles({pool, settings, filePaths}),
+  );
+  console.log(report);
 }
 
 function formatRegionResult(result: RegionImportResult): string {

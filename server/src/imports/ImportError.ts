@@ -1,4 +1,4 @@
-/** A fault in the operator's input. The command prints its message without a stack trace. */
+/** A fault in the operator's input or set-up. Its message names the cause. */
 export class ImportError extends Error {
   override name = 'ImportError';
 }

@@ -1,3 +1,5 @@
+import {ImportError} from './ImportError.js';
+
 const MAX_LOCATIONS_PER_REASON = 20;
 const ROW_OUTCOMES = [
   'added',
@@ -9,7 +11,11 @@ const ROW_OUTCOMES = [
 
 type SkippedRows = {rowCount: number; locations: string[]};
 
-export type ImportCounts = Record<(typeof ROW_OUTCOMES)[number], number> & {
+type RowOutcome = (typeof ROW_OUTCOMES)[number];
+
+export type OutcomeCount = {outcome: RowOutcome; rowCount: number};
+
+export type ImportCounts = Record<RowOutcome, number> & {
   skippedByReason: Map<string, SkippedRows>;
 };
 
@@ -22,6 +28,15 @@ export function createImportCounts(): ImportCounts {
     hidden: 0,
     skippedByReason: new Map(),
   };
+}
+
+export function addOutcomeCounts(
+  counts: ImportCounts,
+  outcomeCounts: OutcomeCount[],
+): void {
+  for (const {outcome, rowCount} of outcomeCounts) {
+    counts[outcome] += rowCount;
+  }
 }
 
 /**
@@ -62,4 +77,10 @@ export function formatImportCounts(counts: ImportCounts): string {
     `${totals.join(', ')}, ${skippedCount} skipped`,
     ...skippedEntries.map(entry => formatSkippedRows(...entry)),
   ].join('\n');
+}
+
+export function createNoUsableRowError(counts: ImportCounts): ImportError {
+  return new ImportError(
+    `The input has no usable row: ${formatImportCounts(counts)}`,
+  );
 }

@@ -3,8 +3,9 @@ import {fileURLToPath} from 'node:url';
 import {describe, expect, it} from 'vitest';
 
 import {importOpenData} from '../../src/imports/restrooms/openData.js';
+import {writeTemporaryFile} from '../support/temporaryFiles.js';
 import {setUpImportDatabase} from './importDatabase.js';
-import {type CsvRow, formatCsv, writeTemporaryFile} from './importFixtures.js';
+import {type CsvRow, formatCsv} from './importFixtures.js';
 
 const {pool, settings, listRestrooms, listNames} = setUpImportDatabase();
 
@@ -100,6 +101,14 @@ describe('the Toronto mapping', () => {
         listedAttributes: {wheelchair: true},
       },
     ]);
+  });
+
+  it('replaces an unpaired surrogate in a name', async () => {
+    const content = formatGeoJson({alternative_name: 'Elm \udebb Washroom'});
+
+    await importCity('toronto', 'sites.geojson', content);
+
+    expect(await listNames()).toEqual(['Elm \ufffd Washroom']);
   });
 
   it.each([

@@ -1,30 +1,16 @@
-import {execFile} from 'node:child_process';
-import {fileURLToPath} from 'node:url';
-import {promisify} from 'node:util';
-
 import {expect, it} from 'vitest';
 
+import {runScript} from '../support/runScript.js';
+import {writeTemporaryFile} from '../support/temporaryFiles.js';
 import {setUpImportDatabase} from './importDatabase.js';
-import {
-  createToiletMapRow,
-  formatCsv,
-  writeTemporaryFile,
-} from './importFixtures.js';
-
-const COMMAND_PATH = fileURLToPath(
-  new URL('../../src/cli/import.ts', import.meta.url),
-);
+import {createToiletMapRow, formatCsv} from './importFixtures.js';
 
 const {databaseUrl} = setUpImportDatabase();
 
-function runCommand(...commandArguments: string[]) {
-  return promisify(execFile)(
-    process.execPath,
-    ['--import', 'tsx', COMMAND_PATH, ...commandArguments],
-    {
-      env: {...process.env, DATABASE_URL: databaseUrl},
-    },
-  );
+function runImport(...commandArguments: string[]) {
+  return runScript(['src/cli/import.ts', ...commandArguments], {
+    DATABASE_URL: databaseUrl,
+  });
 }
 
 it('prints the counts and the reason for each skipped row', async () => {
@@ -33,7 +19,7 @@ it('prints the counts and the reason for each skipped row', async () => {
     createToiletMapRow(1, {DumpPoint: 'True'}),
   ]);
 
-  const {stdout} = await runCommand(
+  const {stdout} = await runImport(
     'toilet-map',
     writeTemporaryFile('toilets.csv', text),
   );
@@ -45,8 +31,8 @@ it('prints the counts and the reason for each skipped row', async () => {
 });
 
 it('exits with status 1 and names a file that does not exist', async () => {
-  await expect(runCommand('toilet-map', 'absent.csv')).rejects.toMatchObject({
-    code: 1,
+  expect(await runImport('toilet-map', 'absent.csv')).toMatchObject({
+    exitCode: 1,
     stderr: expect.stringContaining('absent.csv does not exist'),
   });
 });

@@ -7,8 +7,9 @@ import {withTransaction} from '../../src/database/pool.js';
 import type {OsmFeature} from '../../src/imports/osm/osmFeature.js';
 import {loadOsmRestrooms} from '../../src/imports/restrooms/osmRestrooms.js';
 import {importToiletMap} from '../../src/imports/restrooms/toiletMap.js';
+import {writeTemporaryFile} from '../support/temporaryFiles.js';
 import {setUpTestDatabase} from '../support/testDatabase.js';
-import {type CsvRow, formatCsv, writeTemporaryFile} from './importFixtures.js';
+import {type CsvRow, formatCsv} from './importFixtures.js';
 
 /** A database that each test finds empty, with importers bound to it. */
 export function setUpImportDatabase() {

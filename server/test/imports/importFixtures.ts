@@ -1,29 +1,10 @@
-import {mkdtempSync, rmSync, writeFileSync} from 'node:fs';
-import {tmpdir} from 'node:os';
-import {join} from 'node:path';
-
-import {onTestFinished} from 'vitest';
-
 import type {OsmFeature, OsmTags} from '../../src/imports/osm/osmFeature.js';
 import {TOILET_MAP_COLUMNS} from '../../src/imports/restrooms/toiletMap.js';
-import {MELBOURNE} from '../support/restroomFixtures.js';
+import {MELBOURNE, moveNorth} from '../support/restroomFixtures.js';
 
-const METERS_PER_DEGREE_LATITUDE = 111_000;
 const FACILITY_SPACING_METERS = 100;
 
 export type CsvRow = Record<string, string>;
-
-/** Writes a file that exists until the current test ends. */
-export function writeTemporaryFile(
-  name: string,
-  content: string | Buffer,
-): string {
-  const directory = mkdtempSync(join(tmpdir(), 'alcove-import-'));
-  onTestFinished(() => rmSync(directory, {recursive: true}));
-  const filePath = join(directory, name);
-  writeFileSync(filePath, content);
-  return filePath;
-}
 
 /** Quotes every field, and takes the header from the first row's keys. */
 export function formatCsv(rows: CsvRow[], delimiter = ','): string {
@@ -33,7 +14,7 @@ export function formatCsv(rows: CsvRow[], delimiter = ','): string {
 }
 
 export function getLatitude(metersNorth: number): number {
-  return MELBOURNE.lat + metersNorth / METERS_PER_DEGREE_LATITUDE;
+  return moveNorth(MELBOURNE, metersNorth).lat;
 }
 
 /** Facility 0 is at MELBOURNE, and each later one is 100 m further north. */

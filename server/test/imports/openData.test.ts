@@ -1,8 +1,8 @@
 import {describe, expect, it} from 'vitest';
 
 import {importOpenData} from '../../src/imports/restrooms/openData.js';
+import {writeTemporaryFile} from '../support/temporaryFiles.js';
 import {setUpImportDatabase} from './importDatabase.js';
-import {writeTemporaryFile} from './importFixtures.js';
 
 const {pool, settings, listRestrooms, listNames} = setUpImportDatabase();
 

@@ -2,7 +2,7 @@ import {expect, it} from 'vitest';
 
 import {readCsvRows} from '../../src/imports/tables/readCsvRows.js';
 import {getCell} from '../../src/imports/tables/tableRow.js';
-import {writeTemporaryFile} from './importFixtures.js';
+import {writeTemporaryFile} from '../support/temporaryFiles.js';
 
 const COLUMNS = ['id', 'site_name'];
 

@@ -1,8 +1,7 @@
-import {randomUUID} from 'node:crypto';
-
 import {assert, describe, expect, it} from 'vitest';
 
 import {addConfirmation} from '../../src/confirmations/addConfirmation.js';
+import {createConfirmationRequest} from '../support/requestBuilders.js';
 import {setUpImportDatabase} from './importDatabase.js';
 import {
   createOsmToilet,
@@ -25,13 +24,7 @@ async function confirmFirstRestroom(): Promise<void> {
   assert(restroom);
   await addConfirmation(
     pool,
-    {
-      id: randomUUID(),
-      installId: randomUUID(),
-      restroomId: restroom.id,
-      singleOcc: 'yes',
-      answers: {},
-    },
+    createConfirmationRequest(restroom.id),
     new Date(),
   );
 }
@@ -81,6 +74,17 @@ describe('a refresh', () => {
 
     expect(counts.hidden).toBe(1);
     expect(await listNames()).toEqual(['Facility 0', 'Facility 2']);
+  });
+
+  it('hides the restroom of a venue that has closed down', async () => {
+    const cafe = createOsmToilet('n1', 0, {amenity: 'cafe', toilets: 'yes'});
+    await importOsmFeatures([cafe]);
+
+    await importOsmFeatures([
+      {...cafe, properties: {'disused:amenity': 'cafe', toilets: 'yes'}},
+    ]);
+
+    expect(await listNames()).toEqual([]);
   });
 
   it('restores a row that returns, with its votes', async () => {
@@ -168,6 +172,18 @@ describe('a truncated file', () => {
       expect(await listNames()).toHaveLength(rows.length);
     },
   );
+
+  it('is refused when only a small state lacks many rows', async () => {
+    const largeStateRows = createToiletMapRows([...Array(400).keys()]);
+    const smallStateRows = rows.map((_, index) =>
+      createToiletMapRow(400 + index, {State: 'ACT'}),
+    );
+    await importToiletMapRows([...largeStateRows, ...smallStateRows]);
+
+    await expect(
+      importToiletMapRows([...largeStateRows, ...smallStateRows.slice(15)]),
+    ).rejects.toThrow("lacks 15 of the previous import's 30 rows for ACT");
+  });
 
   it('is accepted as complete with allowRemovals', async () => {
     await importToiletMapText(text);

@@ -5,13 +5,13 @@ import {Readable} from 'node:stream';
 import {expect, it} from 'vitest';
 
 import {readIncompleteCoastlines} from '../../src/imports/basemap/incompleteCoastlines.js';
-import {createTemporaryDirectory} from '../tiles/tileFixtures.js';
+import {createTemporaryDirectory} from '../support/temporaryFiles.js';
 
 const MISSING_NODE_ID = 99;
 
 /** Nodes 1 to 4 lie on the equator, at the longitude of their id. */
 async function readCoastlineParts(nodeIds: number[]): Promise<string[]> {
-  const directory = await createTemporaryDirectory();
+  const directory = createTemporaryDirectory();
   const extractPath = join(directory, 'extract.osm');
   const nodes = [1, 2, 3, 4].map(
     id => `<node id="${id}" lat="0" lon="${id}"/>`,

@@ -13,6 +13,7 @@ import {
   getInstructions,
   startRoutingTestServer,
 } from '../routing/routingTestServer.js';
+import {writeTemporaryFile} from '../support/temporaryFiles.js';
 
 const MAIN_STREET = createStreet(1, 'Main Street', parsePoints('0,0 100,0'));
 const SIDE_STREET = createStreet(2, 'Side Street', parsePoints('100,0 200,0'));
@@ -48,17 +49,17 @@ it.each([
   ],
 ])('names the fault in %s', async (_, fileName, content, expectedMessage) => {
   const server = await startRoutingTestServer();
-  const filePath = await server.writeExtract(fileName, content);
+  const filePath = writeTemporaryFile(fileName, content);
 
   await expect(server.importFiles(filePath)).rejects.toThrow(expectedMessage);
 });
 
 it('names the fault in a truncated PBF file', async () => {
   const server = await startRoutingTestServer();
-  const xmlPath = await server.writeExtract('city.osm', CITY_XML);
+  const xmlPath = writeTemporaryFile('city.osm', CITY_XML);
   await execa`osmium cat ${xmlPath} -o ${xmlPath}.pbf`;
   const pbfBytes = await readFile(`${xmlPath}.pbf`);
-  const filePath = await server.writeExtract(
+  const filePath = writeTemporaryFile(
     'truncated.osm.pbf',
     pbfBytes.subarray(0, -10),
   );
@@ -79,8 +80,8 @@ it('says how to install a missing osmium', async () => {
 
 it('imports none of the files when one is faulty', async () => {
   const server = await startRoutingTestServer();
-  const validPath = await server.writeExtract('valid.osm', CITY_XML);
-  const faultyPath = await server.writeExtract('faulty.osm', '<osm');
+  const validPath = writeTemporaryFile('valid.osm', CITY_XML);
+  const faultyPath = writeTemporaryFile('faulty.osm', '<osm');
 
   await expect(server.importFiles(validPath, faultyPath)).rejects.toThrow(
     'faulty.osm',
@@ -91,7 +92,7 @@ it('imports none of the files when one is faulty', async () => {
 
 it('routes on the complete ways of an extract with missing nodes', async () => {
   const server = await startRoutingTestServer();
-  const filePath = await server.writeExtract(
+  const filePath = writeTemporaryFile(
     'city.osm',
     CITY_XML.replace(/<node id="201".*/, ''),
   );

@@ -5,6 +5,7 @@ import {expect, it} from 'vitest';
 
 import {
   createStreet,
+  formatOsmXml,
   type OsmFixture,
   parsePoints,
 } from '../routing/osmFixtures.js';
@@ -12,6 +13,7 @@ import {
   getInstructions,
   startRoutingTestServer,
 } from '../routing/routingTestServer.js';
+import {writeTemporaryFile} from '../support/temporaryFiles.js';
 
 const MAIN_STREET = createStreet(1, 'Main Street', parsePoints('0,0 100,0'));
 const OUTER_ROAD = createStreet(2, 'Outer Road', parsePoints('100,0 3000,0'));
@@ -47,6 +49,20 @@ it('reports the restrooms, map features and places of a region', async () => {
       basemapFeatureCount: 1,
       placeCount: 1,
     },
+  ]);
+});
+
+it('reports each extract of one command', async () => {
+  const server = await startRoutingTestServer();
+
+  const results = await server.importFiles(
+    writeTemporaryFile('city.osm', formatOsmXml(CITY)),
+    writeTemporaryFile('other.osm', formatOsmXml(OTHER_CITY)),
+  );
+
+  expect(results).toMatchObject([
+    {regionName: 'city', restroomCounts: {added: 1}, placeCount: 1},
+    {regionName: 'other', restroomCounts: {added: 0}, placeCount: 1},
   ]);
 });
 

@@ -3,23 +3,17 @@ import {randomUUID} from 'node:crypto';
 import ngeohash from 'ngeohash';
 import {describe, expect, it} from 'vitest';
 
-import type {Coordinates} from '../../src/apiTypes.js';
 import {
   countConcurrentStatuses,
   setUpContributionApi,
 } from '../support/contributionApi.js';
-import {insertRestroom, MELBOURNE} from '../support/restroomFixtures.js';
-
-const METERS_PER_DEGREE_OF_LATITUDE = 110_993;
+import {
+  insertRestroom,
+  MELBOURNE,
+  moveNorth,
+} from '../support/restroomFixtures.js';
 
 const {pool, postRestroom, getCellRestrooms} = setUpContributionApi();
-
-function moveNorth(
-  {lat, lng}: Coordinates,
-  distanceMeters: number,
-): Coordinates {
-  return {lat: lat + distanceMeters / METERS_PER_DEGREE_OF_LATITUDE, lng};
-}
 
 describe('a new restroom', () => {
   it("is served under the request's id", async () => {

@@ -1,5 +1,4 @@
-import {mkdtemp, rm, writeFile} from 'node:fs/promises';
-import {tmpdir} from 'node:os';
+import {writeFile} from 'node:fs/promises';
 import {join} from 'node:path';
 
 import {onTestFinished} from 'vitest';
@@ -7,8 +6,17 @@ import {onTestFinished} from 'vitest';
 import type {Route, RouteRequest} from '../../src/apiTypes.js';
 import {importOsmExtracts} from '../../src/imports/osm/importOsmExtracts.js';
 import {importPreparedRegions} from '../../src/imports/osm/importPreparedRegions.js';
+import {
+  FEATURES_FILE_NAME,
+  REGION_FILE_NAME,
+  XML_ROADS_FILE_NAME,
+} from '../../src/imports/osm/preparedRegion.js';
 import {createRoutingEngine} from '../../src/routing/routingEngine.js';
 import {createRoutingRouter} from '../../src/routing/routingRouter.js';
+import {
+  createTemporaryDirectory,
+  writeTemporaryFile,
+} from '../support/temporaryFiles.js';
 import {createTestApp, createTestSettings} from '../support/testApp.js';
 import {createTestDatabase} from '../support/testDatabase.js';
 import {
@@ -43,7 +51,7 @@ export function getInstructions(route?: Route): string {
 /** POST /route on an empty database and data directory. The caller closes it. */
 export async function createRoutingTestServer() {
   const {pool, databaseUrl, drop} = await createTestDatabase();
-  const dataDirectory = await mkdtemp(join(tmpdir(), 'alcove-routing-'));
+  const dataDirectory = createTemporaryDirectory();
   const settings = createTestSettings({databaseUrl, dataDirectory});
   const engine = createRoutingEngine({pool, dataDirectory});
   const api = createTestApp({routers: [createRoutingRouter(engine)]});
@@ -64,37 +72,30 @@ export async function createRoutingTestServer() {
 
   /** Imports the roads as they are tagged, without osmium. */
   async function importPreparedRoads(fixture: OsmFixture, featureLines = '') {
-    const directory = await mkdtemp(join(dataDirectory, 'prepared-'));
+    const directory = createTemporaryDirectory();
     await writeFile(
-      join(directory, 'region.json'),
+      join(directory, REGION_FILE_NAME),
       JSON.stringify({name: 'test', bounds: getFixtureBounds(fixture)}),
     );
-    await writeFile(join(directory, 'features.geojsonseq'), featureLines);
-    await writeFile(join(directory, 'roads.osm'), formatOsmXml(fixture));
+    await writeFile(join(directory, FEATURES_FILE_NAME), featureLines);
+    await writeFile(
+      join(directory, XML_ROADS_FILE_NAME),
+      formatOsmXml(fixture),
+    );
     return importPreparedRegions({pool, settings, directories: [directory]});
-  }
-
-  async function writeExtract(
-    fileName: string,
-    content: string | Buffer,
-  ): Promise<string> {
-    const filePath = join(dataDirectory, fileName);
-    await writeFile(filePath, content);
-    return filePath;
   }
 
   function importFiles(...filePaths: string[]) {
     return importOsmExtracts({pool, settings, filePaths});
   }
 
-  async function importExtract(fixture: OsmFixture, fileName = 'city.osm') {
-    return importFiles(await writeExtract(fileName, formatOsmXml(fixture)));
+  function importExtract(fixture: OsmFixture, fileName = 'city.osm') {
+    return importFiles(writeTemporaryFile(fileName, formatOsmXml(fixture)));
   }
 
   async function close() {
     await engine.close();
     await drop();
-    await rm(dataDirectory, {recursive: true, maxRetries: 3});
   }
 
   return {
@@ -104,7 +105,6 @@ export async function createRoutingTestServer() {
     postRoute,
     getRoutes,
     importPreparedRoads,
-    writeExtract,
     importFiles,
     importExtract,
     close,

@@ -153,6 +153,17 @@ it('refuses a file that lacks many rows of the previous import', async () => {
   ).rejects.toThrow("lacks 25 of the previous import's 30 rows");
 });
 
+it('refuses a truncated file beside a much larger complete one', async () => {
+  const postalRows = Array.from({length: 600}, (_, index) =>
+    createPostalRow(String(3000 + index), 'Wattleford', VICTORIA, [-37, 145]),
+  );
+  await importGeonamesRows(pool, [postalRows, MANY_CITY_ROWS]);
+
+  await expect(
+    importGeonamesRows(pool, [postalRows, MANY_CITY_ROWS.slice(0, 5)]),
+  ).rejects.toThrow("lacks 25 of the previous import's 30 rows");
+});
+
 it('accepts a much smaller file with allowRemovals', async () => {
   await importGeonamesRows(pool, [MANY_CITY_ROWS]);
 

@@ -141,3 +141,10 @@ it('merges a suburb with the GeoNames town imported earlier', async () => {
     'Wattleford (Victoria)',
   ]);
 });
+
+it('hides the last place of a region', async () => {
+  await importOsmFeatures(pool, [STREET]);
+  await importOsmFeatures(pool, []);
+
+  expect(await searchLabels(pool, 'quince')).toEqual([]);
+});

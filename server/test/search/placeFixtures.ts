@@ -1,6 +1,3 @@
-import {mkdtemp, rm, writeFile} from 'node:fs/promises';
-import {tmpdir} from 'node:os';
-import {join} from 'node:path';
 import {Readable} from 'node:stream';
 
 import type {Geometry} from 'geojson';
@@ -11,6 +8,7 @@ import type {OsmTags} from '../../src/imports/osm/osmFeature.js';
 import {importGeonames} from '../../src/imports/places/importGeonames.js';
 import {loadOsmPlaces} from '../../src/imports/places/osmPlaces.js';
 import {searchPlaces} from '../../src/search/searchPlaces.js';
+import {writeTemporaryFile} from '../support/temporaryFiles.js';
 
 type State = {
   countryCode: string;
@@ -58,29 +56,19 @@ export function createPostalRow(
 }
 
 /** Imports one file per array of rows. */
-export async function importGeonamesRows(
+export function importGeonamesRows(
   pool: Pool,
   files: string[][],
   allowRemovals = false,
 ) {
-  const directory = await mkdtemp(join(tmpdir(), 'alcove-geonames-'));
-  try {
-    const filePaths = await Promise.all(
-      files.map(async (rows, index) => {
-        const filePath = join(directory, `file${index}.txt`);
-        await writeFile(filePath, rows.join('\n'));
-        return filePath;
-      }),
-    );
-    return await importGeonames({
-      pool,
-      settings: {supportedCountries: SUPPORTED_COUNTRIES},
-      filePaths,
-      allowRemovals,
-    });
-  } finally {
-    await rm(directory, {recursive: true});
-  }
+  return importGeonames({
+    pool,
+    settings: {supportedCountries: SUPPORTED_COUNTRIES},
+    filePaths: files.map((rows, index) =>
+      writeTemporaryFile(`file${index}.txt`, rows.join('\n')),
+    ),
+    allowRemovals,
+  });
 }
 
 export function createNode(

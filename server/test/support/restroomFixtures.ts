@@ -17,6 +17,16 @@ import {
 
 export const MELBOURNE: Coordinates = {lat: -37.8174, lng: 144.966};
 
+/** On the WGS 84 ellipsoid at the latitude of MELBOURNE, as PostGIS measures it. */
+const METERS_PER_DEGREE_OF_LATITUDE = 110_993;
+
+export function moveNorth(
+  {lat, lng}: Coordinates,
+  distanceMeters: number,
+): Coordinates {
+  return {lat: lat + distanceMeters / METERS_PER_DEGREE_OF_LATITUDE, lng};
+}
+
 /** Stores a restroom as an import from a government source would. */
 export function insertRestroom(
   pool: Pool,

@@ -4,7 +4,7 @@ import type {Position} from 'geojson';
 
 import type {OsmFeature} from '../osm/osmFeature.js';
 import {runOsmium} from '../osm/osmium.js';
-import {readLines} from '../osm/preparedRegion.js';
+import {readLines} from '../readLines.js';
 
 /** In OPL, a way's node is `n<id>x<longitude>y<latitude>`, or `n<id>xy` when the extract lacks it. */
 const MISSING_NODE_PATTERN = /n\d+xy/;

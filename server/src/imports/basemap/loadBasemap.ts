@@ -8,8 +8,6 @@ import type {OsmFeature, OsmLoaderInput} from '../osm/osmFeature.js';
 import {getBasemapRows} from './basemapRows.js';
 import {MAX_POLYGON_VERTICES, rebuildSea} from './sea.js';
 
-export {BASEMAP_FILTERS} from './classifyFeature.js';
-
 /** An area, and then its label, appear at the zoom where a square of equal area has this side. */
 const MIN_AREA_SIDE_POINTS = 3;
 const MIN_LABELLED_AREA_SIDE_POINTS = 56;
@@ -69,8 +67,6 @@ export async function loadBasemap({
   region,
   features,
 }: OsmLoaderInput): Promise<number> {
-  // PostGIS cost estimates trigger JIT compilation, which takes longer than these statements.
-  await client.query('SET LOCAL jit = off');
   await client.query('DELETE FROM basemap_features WHERE region_id = $1', [
     region.id,
   ]);

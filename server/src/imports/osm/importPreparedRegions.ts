@@ -54,26 +54,43 @@ async function buildGraphOfAllRegions({
 
 async function loadFeatures(
   client: PoolClient,
-  {region, featuresPath}: RegionFeatures,
+  addedRegions: RegionFeatures[],
   {settings, allowRemovals}: OsmImportOptions,
-): Promise<RegionImportResult> {
-  const createLoaderInput = (label: string) => ({
+): Promise<RegionImportResult[]> {
+  const createLoaderInput = (
+    {region, featuresPath}: RegionFeatures,
+    label: string,
+  ) => ({
     client,
     region,
     supportedCountries: settings.supportedCountries,
     allowRemovals,
     features: readFeatures(featuresPath, `${region.name}: ${label}`),
   });
-  const basemapFeatureCount = await loadBasemap(createLoaderInput('basemap'));
-  const placeCount = await loadOsmPlaces(createLoaderInput('places'));
-  // Last, because contributions wait for the restroom rows that this locks.
-  const restroomCounts = await loadOsmRestrooms(createLoaderInput('restrooms'));
-  return {
-    regionName: region.name,
-    restroomCounts,
-    basemapFeatureCount,
-    placeCount,
-  };
+
+  const mapResults = [];
+  for (const addedRegion of addedRegions) {
+    mapResults.push({
+      addedRegion,
+      basemapFeatureCount: await loadBasemap(
+        createLoaderInput(addedRegion, 'basemap'),
+      ),
+      placeCount: await loadOsmPlaces(createLoaderInput(addedRegion, 'places')),
+    });
+  }
+
+  // After every region's map, because contributions wait for the restroom rows that this locks.
+  const results: RegionImportResult[] = [];
+  for (const {addedRegion, ...mapCounts} of mapResults) {
+    results.push({
+      regionName: addedRegion.region.name,
+      restroomCounts: await loadOsmRestrooms(
+        createLoaderInput(addedRegion, 'restrooms'),
+      ),
+      ...mapCounts,
+    });
+  }
+  return results;
 }
 
 export async function addPreparedRegions(
@@ -92,12 +109,7 @@ export async function addPreparedRegions(
   }
 
   await buildGraphOfAllRegions(pendingVersion);
-
-  const results: RegionImportResult[] = [];
-  for (const addedRegion of addedRegions) {
-    results.push(await loadFeatures(client, addedRegion, options));
-  }
-  return results;
+  return loadFeatures(client, addedRegions, options);
 }
 
 /** Imports prepared regions as one new data version. A database with one region needs no osmium. */

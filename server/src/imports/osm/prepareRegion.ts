@@ -2,17 +2,17 @@ import {appendFile, mkdir, mkdtemp, rm, writeFile} from 'node:fs/promises';
 import {basename, join, resolve} from 'node:path';
 import {Readable} from 'node:stream';
 
+import {BASEMAP_FILTERS} from '../basemap/classifyFeature.js';
 import {readIncompleteCoastlines} from '../basemap/incompleteCoastlines.js';
-import {BASEMAP_FILTERS} from '../basemap/loadBasemap.js';
 import {readBatches} from '../batches.js';
 import {OSM_PLACE_FILTERS} from '../places/osmPlaces.js';
 import {reportStep} from '../progress.js';
+import {readLines} from '../readLines.js';
 import {OSM_RESTROOM_FILTERS} from '../restrooms/osmRestrooms.js';
 import {readExtractBounds} from './extractBounds.js';
 import {runOsmium} from './osmium.js';
 import {
   FEATURES_FILE_NAME,
-  readLines,
   REGION_FILE_NAME,
   ROADS_FILE_NAME,
 } from './preparedRegion.js';

@@ -1,26 +1,24 @@
 import {readdir, readFile} from 'node:fs/promises';
 import {join} from 'node:path';
-import {createInterface} from 'node:readline';
-import {Readable} from 'node:stream';
 
 import type {Feature, Geometry} from 'geojson';
 import {z} from 'zod';
 
 import {ImportError} from '../ImportError.js';
-import {readFileWithProgress} from '../progress.js';
+import {readLines} from '../readLines.js';
 import type {Bounds, OsmFeature, OsmTags} from './osmFeature.js';
 
 export const REGION_FILE_NAME = 'region.json';
 export const FEATURES_FILE_NAME = 'features.geojsonseq';
 export const ROADS_FILE_NAME = 'roads.osm.pbf';
-const XML_ROADS_FILE_NAME = 'roads.osm';
+export const XML_ROADS_FILE_NAME = 'roads.osm';
 
 const regionSchema = z.object({
   name: z.string(),
   bounds: z.tuple([z.number(), z.number(), z.number(), z.number()]),
 });
 
-export type PreparedRegion = {
+type PreparedRegion = {
   name: string;
   bounds: Bounds;
   featuresPath: string;
@@ -45,15 +43,6 @@ export async function readPreparedRegion(
     featuresPath: join(directory, FEATURES_FILE_NAME),
     roadsPath: join(directory, roadsFileName),
   };
-}
-
-export function readLines(
-  filePath: string,
-  progressLabel: string,
-): AsyncIterable<string> {
-  return createInterface({
-    input: Readable.from(readFileWithProgress(filePath, progressLabel)),
-  });
 }
 
 /** A feature has either its own `id` or the `@type` and `@id` properties that osmium writes. */

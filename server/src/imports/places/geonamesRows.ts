@@ -1,5 +1,5 @@
 import type {PlaceType} from '../../apiTypes.js';
-import {parseCoordinates} from '../tables/tableRow.js';
+import {getInvalidPositionReason, parseCoordinates} from '../coordinates.js';
 import {MAX_PLACE_NAME_LENGTH, type PlaceRecord} from './placeRecords.js';
 import type {StateRecord} from './stateRecords.js';
 
@@ -27,11 +27,9 @@ function createPlaceRow(
   state?: StateRecord,
 ): GeonamesRow {
   const {lat, lng} = parseCoordinates(latitude, longitude);
-  if (
-    !(Math.abs(lat) <= 90 && Math.abs(lng) <= 180) ||
-    (lat === 0 && lng === 0)
-  ) {
-    return {skipReason: 'position is missing, 0,0 or not in WGS 84 degrees'};
+  const skipReason = getInvalidPositionReason({lat, lng});
+  if (skipReason) {
+    return {skipReason};
   }
   if (place.name === '' || place.name.length > MAX_PLACE_NAME_LENGTH) {
     return {

@@ -1,21 +1,23 @@
-import type {Pool, PoolClient} from 'pg';
+import type {PoolClient} from 'pg';
 
 import {withTransaction} from '../../database/pool.js';
-import type {Settings} from '../../settings.js';
 import {
   type ImportSource,
   markSourceImported,
   saveSource,
 } from '../../sources/sourceQueries.js';
+import type {FileImportInput} from '../FileImportInput.js';
 import {
+  addOutcomeCounts,
   createImportCounts,
-  formatImportCounts,
+  createNoUsableRowError,
   type ImportCounts,
   recordSkippedRow,
 } from '../importCounts.js';
 import {ImportError} from '../ImportError.js';
-import {getMaxDroppedCount} from '../records/listings.js';
+import {assertNotTruncated} from '../truncation.js';
 import {
+  compareStagedPlaces,
   type PlaceRecord,
   saveStagedPlaces,
   stagePlaces,
@@ -23,14 +25,6 @@ import {
 import {readGeonamesFile} from './readGeonamesFile.js';
 import {rebuildSearchIndex} from './searchIndex.js';
 import {saveStates, type StateRecord} from './stateRecords.js';
-
-type GeonamesImportOptions = {
-  pool: Pool;
-  settings: Pick<Settings, 'supportedCountries'>;
-  filePaths: string[];
-  /** Accepts files that lack many rows of the previous import. */
-  allowRemovals?: boolean;
-};
 
 // The tier orders restroom fields, of which GeoNames states none.
 const GEONAMES_SOURCE: ImportSource = {
@@ -56,23 +50,13 @@ async function assertLeadingZerosKept(client: PoolClient): Promise<void> {
   }
 }
 
-function assertNotTruncated({hidden, updated, unchanged}: ImportCounts): void {
-  const previousCount = hidden + updated + unchanged;
-  if (hidden > getMaxDroppedCount(previousCount)) {
-    throw new ImportError(
-      `The input looks truncated: it lacks ${hidden} of the previous import's ${previousCount} rows. ` +
-        'Download it again, or pass --allow-removals to import a smaller file.',
-    );
-  }
-}
-
 /** Imports any mix of GeoNames city, postal-code and admin1 files in one transaction. */
 export async function importGeonames({
   pool,
   settings,
   filePaths,
   allowRemovals,
-}: GeonamesImportOptions): Promise<ImportCounts> {
+}: FileImportInput): Promise<ImportCounts> {
   const counts = createImportCounts();
   const statesByKey = new Map<string, StateRecord>();
 
@@ -103,20 +87,16 @@ export async function importGeonames({
   await withTransaction(pool, async client => {
     await stagePlaces(client, readPlaces());
     await assertLeadingZerosKept(client);
-    const savedCounts = [
-      ...(await saveStagedPlaces(client)),
-      ...(await saveStates(client, [...statesByKey.values()])),
-    ];
-    for (const {outcome, rowCount} of savedCounts) {
-      counts[outcome] += rowCount;
-    }
-    if (counts.added + counts.updated + counts.unchanged === 0) {
-      throw new ImportError(
-        `The input has no usable row: ${formatImportCounts(counts)}`,
-      );
-    }
     if (!allowRemovals) {
-      assertNotTruncated(counts);
+      assertNotTruncated(await compareStagedPlaces(client));
+    }
+    addOutcomeCounts(counts, await saveStagedPlaces(client));
+    addOutcomeCounts(
+      counts,
+      await saveStates(client, [...statesByKey.values()]),
+    );
+    if (counts.added + counts.updated + counts.unchanged === 0) {
+      throw createNoUsableRowError(counts);
     }
     await saveSource(client, GEONAMES_SOURCE);
     if (counts.added + counts.updated + counts.hidden > 0) {

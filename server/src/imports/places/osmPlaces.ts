@@ -1,6 +1,7 @@
 import {coordAll} from '@turf/meta';
 
 import {getCountryCode} from '../../geography/position.js';
+import {hasStationWord} from '../../geography/stationNames.js';
 import type {OsmFeature, OsmLoaderInput, OsmTags} from '../osm/osmFeature.js';
 import {findOsmPlaceKind, OSM_PLACE_KINDS} from './osmPlaceKinds.js';
 import {
@@ -33,12 +34,9 @@ const MERGE_STREET_WAYS_SQL = `
   FROM clustered
   GROUP BY source, area_key, place_type, search_names[1], cluster_id`;
 
-/** OpenStreetMap names a railway station after its suburb or street, without the word "Station". */
 function getDisplayName(name: string, tags: OsmTags): string {
   const isRailwayStation = ['station', 'halt'].includes(tags.railway ?? '');
-  return isRailwayStation && !/\b(station|terminal|gare)\b/i.test(name)
-    ? `${name} Station`
-    : name;
+  return isRailwayStation && !hasStationWord(name) ? `${name} Station` : name;
 }
 
 function getFeatureCountryCode(feature: OsmFeature): string | null {
@@ -84,10 +82,11 @@ async function* readPlaceRecords({
 /** Replaces the region's searchable places, and returns their count. */
 export async function loadOsmPlaces(input: OsmLoaderInput): Promise<number> {
   const {client} = input;
+  const areaKey = String(input.region.id);
   await stagePlaces(client, readPlaceRecords(input));
   await client.query(MERGE_STREET_WAYS_SQL, [MAX_STREET_GAP_DEGREES]);
-  const savedCounts = await saveStagedPlaces(client);
-  await rebuildSearchIndex(client, String(input.region.id));
+  const savedCounts = await saveStagedPlaces(client, areaKey);
+  await rebuildSearchIndex(client, areaKey);
   return savedCounts
     .filter(({outcome}) => outcome !== 'hidden' && outcome !== 'merged')
     .reduce((total, {rowCount}) => total + rowCount, 0);

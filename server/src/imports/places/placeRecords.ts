@@ -4,6 +4,8 @@ import type {PoolClient} from 'pg';
 import type {PlaceType} from '../../apiTypes.js';
 import {normalizeText} from '../../search/normalizeText.js';
 import {readBatches} from '../batches.js';
+import type {OutcomeCount} from '../importCounts.js';
+import type {AreaComparison} from '../truncation.js';
 
 export const MAX_PLACE_NAME_LENGTH = 200;
 
@@ -20,11 +22,6 @@ export type PlaceRecord = {
   postalCode?: string;
   importance: number;
   geometry: Geometry;
-};
-
-export type SavedRowCount = {
-  outcome: 'added' | 'updated' | 'unchanged' | 'merged' | 'hidden';
-  rowCount: number;
 };
 
 const STAGED_COLUMNS = `
@@ -62,11 +59,21 @@ const SAVE_STAGED_PLACES_SQL = `
 const HIDE_DROPPED_PLACES_SQL = `
   UPDATE place_records record SET is_hidden = true
   WHERE NOT is_hidden
-    AND (source, area_key) IN (SELECT DISTINCT source, area_key FROM staged_places)
+    AND (area_key = $1 OR (source, area_key) IN (SELECT DISTINCT source, area_key FROM staged_places))
     AND NOT EXISTS (
       SELECT FROM staged_places staged
       WHERE (staged.source, staged.area_key, staged.source_id) = (record.source, record.area_key, record.source_id)
     )`;
+
+const COMPARE_STAGED_PLACES_SQL = `
+  SELECT format('%s (%s)', area_key, source) AS "areaName",
+    count(*)::integer AS "previousCount",
+    count(*) FILTER (WHERE staged.source_id IS NULL)::integer AS "droppedCount"
+  FROM place_records
+  LEFT JOIN (SELECT DISTINCT source, area_key, source_id FROM staged_places) staged USING (source, area_key, source_id)
+  WHERE NOT is_hidden AND (source, area_key) IN (SELECT DISTINCT source, area_key FROM staged_places)
+  GROUP BY area_key, source
+  ORDER BY area_key, source`;
 
 function toStagedRow(record: PlaceRecord) {
   const searchNames = [
@@ -94,8 +101,7 @@ export async function stagePlaces(
   client: PoolClient,
   records: AsyncIterable<PlaceRecord> | Iterable<PlaceRecord>,
 ): Promise<void> {
-  // The high cost estimates of PostGIS functions trigger JIT compilation, which takes longer than it saves.
-  await client.query(`SET LOCAL jit = off; SET LOCAL work_mem = '64MB'`);
+  await client.query(`SET LOCAL work_mem = '64MB'`);
   await client.query(
     `CREATE TEMPORARY TABLE staged_places (${STAGED_COLUMNS})`,
   );
@@ -110,14 +116,26 @@ export async function stagePlaces(
   );
 }
 
-/** Upserts the staged records, and hides the other records of their sources and areas. */
+/** Compares the staged records with the stored ones of each source and area that they cover. */
+export async function compareStagedPlaces(
+  client: PoolClient,
+): Promise<AreaComparison[]> {
+  const {rows} = await client.query<AreaComparison>(COMPARE_STAGED_PLACES_SQL);
+  return rows;
+}
+
+/**
+ * Upserts the staged records, and hides the other records of their sources and areas.
+ * The area `areaKey` is replaced even if no record is staged for it.
+ */
 export async function saveStagedPlaces(
   client: PoolClient,
-): Promise<SavedRowCount[]> {
+  areaKey?: string,
+): Promise<OutcomeCount[]> {
   // Each import rebuilds the index from every record, so it must wait for a concurrent import to commit.
   await client.query('LOCK TABLE place_records IN EXCLUSIVE MODE');
-  const hidden = await client.query(HIDE_DROPPED_PLACES_SQL);
-  const saved = await client.query<SavedRowCount>(SAVE_STAGED_PLACES_SQL);
+  const hidden = await client.query(HIDE_DROPPED_PLACES_SQL, [areaKey]);
+  const saved = await client.query<OutcomeCount>(SAVE_STAGED_PLACES_SQL);
   await client.query('DROP TABLE staged_places');
   return [...saved.rows, {outcome: 'hidden', rowCount: hidden.rowCount ?? 0}];
 }

@@ -2,7 +2,11 @@ import {basename} from 'node:path';
 
 import {ImportError} from '../ImportError.js';
 import {readHeaderCandidates} from '../tables/csvHeader.js';
-import {readCsvRecords} from '../tables/readCsvRows.js';
+import {
+  assertLastRecordComplete,
+  type CsvRecord,
+  readCsvRecords,
+} from '../tables/readCsvRows.js';
 import {
   GEONAMES_FORMATS,
   type GeonamesFormat,
@@ -17,13 +21,13 @@ function matchesFormat(values: string[], format: GeonamesFormat): boolean {
   );
 }
 
-async function findFirstRow(filePath: string) {
+async function detectFormat(filePath: string) {
   for await (const candidate of readHeaderCandidates(filePath)) {
     const format = GEONAMES_FORMATS.find(known =>
       matchesFormat(candidate.columns, known),
     );
     if (format) {
-      return {...candidate, format};
+      return {format, delimiter: candidate.delimiter};
     }
   }
   throw new ImportError(
@@ -57,10 +61,9 @@ export async function* readGeonamesFile(
   filePath: string,
   supportedCountries: string[],
 ): AsyncGenerator<GeonamesRow & {location: string}> {
-  const firstRow = await findFirstRow(filePath);
-  const {format} = firstRow;
-  let lastRecord = {values: firstRow.columns, lineNumber: firstRow.lineNumber};
-  for await (const record of readCsvRecords(filePath, firstRow.delimiter)) {
+  const {format, delimiter} = await detectFormat(filePath);
+  let lastRecord: CsvRecord | undefined;
+  for await (const record of readCsvRecords(filePath, delimiter)) {
     if (record.values.some(Boolean)) {
       lastRecord = record;
       yield {
@@ -69,9 +72,5 @@ export async function* readGeonamesFile(
       };
     }
   }
-  if (lastRecord.values.length < format.fieldCount) {
-    throw new ImportError(
-      `${filePath} is truncated: its last row, line ${lastRecord.lineNumber}, has ${lastRecord.values.length} of ${format.fieldCount} fields`,
-    );
-  }
+  assertLastRecordComplete(filePath, lastRecord, format.fieldCount);
 }

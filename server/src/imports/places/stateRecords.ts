@@ -2,7 +2,7 @@ import {feature as findCountry} from '@rapideditor/country-coder';
 import type {PoolClient} from 'pg';
 
 import {normalizeText} from '../../search/normalizeText.js';
-import type {SavedRowCount} from './placeRecords.js';
+import type {OutcomeCount} from '../importCounts.js';
 
 export type StateRecord = {
   source: 'geonamesAdmin1' | 'geonamesPostal';
@@ -20,8 +20,8 @@ function getQualifiers({name, countryCode}: StateRecord): string {
 export async function saveStates(
   client: PoolClient,
   states: StateRecord[],
-): Promise<SavedRowCount[]> {
-  const {rows} = await client.query<SavedRowCount>(
+): Promise<OutcomeCount[]> {
+  const {rows} = await client.query<OutcomeCount>(
     `WITH incoming (source, country_code, state_code, name, qualifiers) AS (
        SELECT * FROM json_to_recordset($1)
          AS state (source text, "countryCode" text, "stateCode" text, name text, qualifiers text)

@@ -1,17 +1,21 @@
 import type {PoolClient} from 'pg';
 
 import {DUPLICATE_RADIUS_METERS} from '../../restrooms/sourceRecords.js';
+import type {OutcomeCount} from '../importCounts.js';
 
-// A dropped record does not occupy its restroom, so votes follow a row whose id changed.
+// A dropped record does not occupy its restroom, so votes and a moderator's merge follow a row whose id changed.
 const CREATE_CANDIDATES_SQL = `
   CREATE TEMPORARY TABLE link_candidates AS
   SELECT new_row.external_id, restroom.id AS restroom_id,
     ST_Distance(restroom.location, new_row.location) AS distance_meters
   FROM new_rows AS new_row
   JOIN restrooms AS restroom ON ST_DWithin(restroom.location, new_row.location, $2)
-  WHERE restroom.merged_into_id IS NULL AND NOT EXISTS (
+  WHERE NOT EXISTS (
     SELECT FROM source_records
     WHERE restroom_id = restroom.id AND source_id = $1 AND status <> 'dropped'
+  ) AND (
+    restroom.merged_into_id IS NULL
+    OR EXISTS (SELECT FROM source_records WHERE restroom_id = restroom.id AND source_id = $1)
   )`;
 
 // The nearest remaining pair is always mutual, so every round links at least one.
@@ -58,7 +62,10 @@ async function createLinks(
  * Stores each staged row that has no record yet, linked to the nearest restroom
  * within 25 m that has no record from this source, or else to a new restroom.
  */
-export async function insertNewRecords(client: PoolClient, sourceId: string) {
+export async function insertNewRecords(
+  client: PoolClient,
+  sourceId: string,
+): Promise<OutcomeCount[]> {
   await client.query(
     `CREATE TEMPORARY TABLE new_rows AS
      SELECT external_id, fields->>'geohash' AS geohash,
@@ -70,10 +77,7 @@ export async function insertNewRecords(client: PoolClient, sourceId: string) {
   );
   await client.query('ANALYZE new_rows');
   await createLinks(client, sourceId);
-  const {rows} = await client.query<{
-    outcome: 'added' | 'merged' | 'hidden';
-    rowCount: number;
-  }>(
+  const {rows} = await client.query<OutcomeCount>(
     `WITH assigned AS (
        SELECT external_id, status, fields, geohash,
          coalesce(links.restroom_id, gen_random_uuid()) AS restroom_id,

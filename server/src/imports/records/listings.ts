@@ -1,20 +1,8 @@
 import type {PoolClient} from 'pg';
 
-import {ImportError} from '../ImportError.js';
-
-const MAX_DROPPED_FRACTION = 0.05;
-// Below this count the fraction says nothing about a small file's completeness.
-const ALWAYS_ALLOWED_DROPPED_COUNT = 10;
+import type {AreaComparison} from '../truncation.js';
 
 type Coverage = {sourceId: string; areas: string[]};
-
-/** How many of an area's rows a refresh may lack before it counts as truncated. */
-export function getMaxDroppedCount(listedCount: number): number {
-  return Math.max(
-    ALWAYS_ALLOWED_DROPPED_COUNT,
-    listedCount * MAX_DROPPED_FRACTION,
-  );
-}
 
 export async function findStagedAreas(client: PoolClient): Promise<string[]> {
   const {rows} = await client.query<{area: string}>(
@@ -23,35 +11,25 @@ export async function findStagedAreas(client: PoolClient): Promise<string[]> {
   return rows.map(row => row.area);
 }
 
-/** Refuses staged rows that look like part of the previous file for the same areas. */
-export async function assertNotTruncated(
+/** Compares the staged rows with the previous file of each area. */
+export async function compareListings(
   client: PoolClient,
   {sourceId, areas}: Coverage,
-): Promise<void> {
-  const {rows} = await client.query<{
-    listedCount: number;
-    droppedCount: number;
-    lastRowId: string | null;
-  }>(
+): Promise<AreaComparison[]> {
+  const {rows} = await client.query<AreaComparison>(
     `SELECT
-       count(*)::integer AS "listedCount",
+       listing.area AS "areaName",
+       count(*)::integer AS "previousCount",
        count(*) FILTER (WHERE staged.external_id IS NULL)::integer AS "droppedCount",
-       min(listing.external_id) FILTER (WHERE staged.external_id IS NULL AND listing.is_last_row) AS "lastRowId"
+       min(listing.external_id) FILTER (WHERE staged.external_id IS NULL AND listing.is_last_row) AS "droppedLastRowId"
      FROM source_listings AS listing
      LEFT JOIN staged_rows AS staged ON staged.external_id = listing.external_id
-     WHERE listing.source_id = $1 AND listing.area = ANY ($2)`,
+     WHERE listing.source_id = $1 AND listing.area = ANY ($2)
+     GROUP BY listing.area
+     ORDER BY listing.area`,
     [sourceId, areas],
   );
-  const {listedCount = 0, droppedCount = 0, lastRowId = null} = rows[0] ?? {};
-  if (lastRowId === null && droppedCount <= getMaxDroppedCount(listedCount)) {
-    return;
-  }
-  const detail =
-    lastRowId === null ? '' : `, including the last (id ${lastRowId})`;
-  throw new ImportError(
-    `The input looks truncated: it lacks ${droppedCount} of the previous import's ${listedCount} rows${detail}. ` +
-      'Download it again, or pass --allow-removals if the publisher removed those rows.',
-  );
+  return rows;
 }
 
 /** For sources whose rows name their own area: a row that changes area leaves its former one. */

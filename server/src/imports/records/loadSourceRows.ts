@@ -1,42 +1,46 @@
 import type {PoolClient} from 'pg';
 
-import {refreshRestrooms} from '../../restrooms/sourceRecords.js';
 import {
   type ImportSource,
   markSourceImported,
   saveSource,
 } from '../../sources/sourceQueries.js';
 import {
+  addOutcomeCounts,
   createImportCounts,
-  formatImportCounts,
+  createNoUsableRowError,
   type ImportCounts,
+  type OutcomeCount,
 } from '../importCounts.js';
-import {ImportError} from '../ImportError.js';
 import {reportStep} from '../progress.js';
+import {assertNotTruncated} from '../truncation.js';
+import {
+  createChangedRestroomsTable,
+  queueRenamedSource,
+  refreshChangedRestrooms,
+} from './changedRestrooms.js';
 import {insertNewRecords} from './insertNewRecords.js';
 import {
-  assertNotTruncated,
+  compareListings,
   findStagedAreas,
   removeMovedListings,
   replaceListings,
 } from './listings.js';
 import {stageRows, type StagingInput} from './stageRows.js';
 
-const REFRESH_BATCH_SIZE = 20_000;
-
 type LoadInput = StagingInput & {
   source: ImportSource;
-  /** The areas that the rows replace. By default, those of the valid rows. */
-  areas?: string[];
+  /** The one area that the rows replace, even if there are none. By default, they replace the areas of the valid rows. */
+  area?: {key: string; name: string};
   /** Accepts input that would otherwise be refused as truncated. */
   allowRemovals?: boolean;
 };
 
-async function updateChangedRecords(client: PoolClient, sourceId: string) {
-  const {rows} = await client.query<{
-    outcome: 'unchanged' | 'updated' | 'hidden';
-    rowCount: number;
-  }>(
+async function updateChangedRecords(
+  client: PoolClient,
+  sourceId: string,
+): Promise<OutcomeCount[]> {
+  const {rows} = await client.query<OutcomeCount>(
     `WITH compared AS (
        SELECT external_id, record.restroom_id,
          CASE
@@ -59,75 +63,42 @@ async function updateChangedRecords(client: PoolClient, sourceId: string) {
   return rows;
 }
 
-/** Each restroom stores the names of its sources. */
-async function queueRenamedSource(
-  client: PoolClient,
-  source: ImportSource,
-): Promise<void> {
-  await client.query(
-    `INSERT INTO changed_restrooms (id)
-     SELECT restroom_id FROM source_records
-     WHERE source_id = $1 AND EXISTS (SELECT FROM sources WHERE id = $1 AND name <> $2)`,
-    [source.id, source.name],
-  );
-}
-
-/** Works in geohash order, which puts the new restrooms of one cell on adjacent pages. */
-async function refreshChangedRestrooms(client: PoolClient): Promise<void> {
-  await client.query(
-    'DECLARE changed_ids CURSOR FOR SELECT id FROM changed_restrooms ORDER BY geohash',
-  );
-  const fetchIds = async () => {
-    const {rows} = await client.query<{id: string}>(
-      `FETCH ${REFRESH_BATCH_SIZE} FROM changed_ids`,
-    );
-    return rows.map(row => row.id);
-  };
-  for (let ids = await fetchIds(); ids.length > 0; ids = await fetchIds()) {
-    await refreshRestrooms(client, ids);
-  }
-  await client.query('CLOSE changed_ids');
-}
-
 /**
  * Makes one source's records match the rows, and updates the affected restrooms.
  * Call it inside a transaction, and roll back when it throws.
  */
 export async function loadSourceRows(input: LoadInput): Promise<ImportCounts> {
-  const {client, source} = input;
+  const {client, source, area} = input;
   const counts = createImportCounts();
   // Concurrent imports could not see, and so could not link to, each other's restrooms.
   await client.query('LOCK TABLE source_listings IN EXCLUSIVE MODE');
   await stageRows(input, counts);
 
-  const areas = input.areas ?? (await findStagedAreas(client));
+  const areas = area ? [area.key] : await findStagedAreas(client);
   if (areas.length === 0) {
-    throw new ImportError(
-      `The input has no usable row: ${formatImportCounts(counts)}`,
-    );
+    throw createNoUsableRowError(counts);
   }
   const coverage = {sourceId: source.id, areas};
   if (!input.allowRemovals) {
-    await assertNotTruncated(client, coverage);
+    const comparisons = await compareListings(client, coverage);
+    assertNotTruncated(
+      comparisons.map(comparison => ({
+        ...comparison,
+        areaName: area?.name ?? comparison.areaName,
+      })),
+    );
   }
 
   reportStep('Merging restrooms');
-  await client.query(
-    'CREATE TEMPORARY TABLE changed_restrooms (id uuid NOT NULL, geohash text COLLATE "C")',
-  );
+  await createChangedRestroomsTable(client);
   await queueRenamedSource(client, source);
   await saveSource(client, source);
-  if (input.areas === undefined) {
+  if (!area) {
     await removeMovedListings(client, source.id);
   }
   counts.hidden = await replaceListings(client, coverage);
-  const outcomes = [
-    ...(await updateChangedRecords(client, source.id)),
-    ...(await insertNewRecords(client, source.id)),
-  ];
-  for (const {outcome, rowCount} of outcomes) {
-    counts[outcome] += rowCount;
-  }
+  addOutcomeCounts(counts, await updateChangedRecords(client, source.id));
+  addOutcomeCounts(counts, await insertNewRecords(client, source.id));
 
   await refreshChangedRestrooms(client);
   if (counts.added + counts.updated + counts.merged + counts.hidden > 0) {
@@ -137,6 +108,6 @@ export async function loadSourceRows(input: LoadInput): Promise<ImportCounts> {
       'ANALYZE source_listings, source_records (source_id, external_id, restroom_id, status), restrooms (id, location, merged_into_id)',
     );
   }
-  await client.query('DROP TABLE staged_rows, changed_restrooms');
+  await client.query('DROP TABLE staged_rows');
   return counts;
 }

@@ -3,6 +3,7 @@ import type {PoolClient} from 'pg';
 import {getPositionFields} from '../../geography/position.js';
 import type {SourceRecordFields} from '../../restrooms/sourceRecords.js';
 import {readBatches} from '../batches.js';
+import {getInvalidPositionReason} from '../coordinates.js';
 import {type ImportCounts, recordSkippedRow} from '../importCounts.js';
 import type {RowContent, SourceRow} from './sourceRow.js';
 
@@ -34,13 +35,9 @@ function validateRow(
     const reason = `id must have 1 to ${MAX_EXTERNAL_ID_LENGTH} characters`;
     return {status: 'invalid', reason};
   }
-  const {lat, lng} = row.point;
-  if (!(Math.abs(lat) <= 90 && Math.abs(lng) <= 180)) {
-    const reason = 'latitude or longitude is missing or not in WGS 84 degrees';
-    return {status: 'invalid', reason};
-  }
-  if (lat === 0 && lng === 0) {
-    return {status: 'invalid', reason: 'position is 0,0'};
+  const positionReason = getInvalidPositionReason(row.point);
+  if (positionReason) {
+    return {status: 'invalid', reason: positionReason};
   }
   const position = getPositionFields(row.point, supportedCountries);
   if (position === null) {
@@ -50,9 +47,11 @@ function validateRow(
   return {status: row.status, fields: Object.assign(position, row.fields)};
 }
 
-/** PostgreSQL cannot store U+0000 in text or jsonb. */
-function removeNullCharacters(_key: string, value: unknown): unknown {
-  return typeof value === 'string' ? value.replaceAll('\0', '') : value;
+/** A JSON replacer for what PostgreSQL cannot store: U+0000 and unpaired surrogates. */
+function sanitizeText(_key: string, value: unknown): unknown {
+  return typeof value === 'string'
+    ? value.replaceAll('\0', '').replace(/\p{Surrogate}/gu, '\ufffd')
+    : value;
 }
 
 async function stageFile(
@@ -79,13 +78,13 @@ async function stageFile(
       `INSERT INTO staged_rows (external_id, area, location, status, fields)
        SELECT * FROM jsonb_to_recordset($1)
          AS batch("externalId" text, area text, location text, status text, fields jsonb)`,
-      [JSON.stringify(stagedRows, removeNullCharacters)],
+      [JSON.stringify(stagedRows, sanitizeText)],
     );
   }
   if (tracksLastRows) {
     await client.query(
       `UPDATE staged_rows SET is_last_row = true WHERE $1::jsonb ? external_id`,
-      [JSON.stringify([...lastIdByArea.values()], removeNullCharacters)],
+      [JSON.stringify([...lastIdByArea.values()], sanitizeText)],
     );
   }
 }

@@ -1,21 +1,12 @@
 import {basename} from 'node:path';
 
-import type {Pool} from 'pg';
-
 import {withTransaction} from '../../database/pool.js';
-import type {Settings} from '../../settings.js';
 import type {ImportSource} from '../../sources/sourceQueries.js';
+import type {FileImportInput} from '../FileImportInput.js';
 import type {ImportCounts} from '../importCounts.js';
 import {loadSourceRows} from '../records/loadSourceRows.js';
 import type {RowContent, SourceRow} from '../records/sourceRow.js';
 import type {TableRow} from '../tables/tableRow.js';
-
-export type FileImportInput = {
-  pool: Pool;
-  settings: Pick<Settings, 'supportedCountries'>;
-  filePaths: string[];
-  allowRemovals?: boolean;
-};
 
 /** How one publisher's CSV or GeoJSON describes restrooms. */
 export type TableFormat = {

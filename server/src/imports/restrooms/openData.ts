@@ -1,9 +1,10 @@
+import type {FileImportInput} from '../FileImportInput.js';
 import type {ImportCounts} from '../importCounts.js';
 import {ImportError} from '../ImportError.js';
 import {readCsvRows} from '../tables/readCsvRows.js';
 import {readGeoJsonRows} from '../tables/readGeoJsonRows.js';
 import type {TableRow} from '../tables/tableRow.js';
-import {type FileImportInput, importTableFiles} from './importTableFiles.js';
+import {importTableFiles} from './importTableFiles.js';
 import {
   listMappedColumns,
   type OpenDataMapping,

@@ -1,13 +1,14 @@
 import {isDeepStrictEqual} from 'node:util';
 
 import type {Coordinates} from '../../apiTypes.js';
+import {parseCoordinates} from '../coordinates.js';
 import {parseHoursText} from '../hours/parseHoursText.js';
 import {
   joinNotes,
   type RowContent,
   type StatedFields,
 } from '../records/sourceRow.js';
-import {getCell, parseCoordinates, type TableRow} from '../tables/tableRow.js';
+import {getCell, type TableRow} from '../tables/tableRow.js';
 import type {Condition, OpenDataMapping} from './openDataMapping.js';
 
 // About 0.1 m, and fewer digits than a spreadsheet keeps.

@@ -4,6 +4,7 @@ import type {ImportCounts} from '../importCounts.js';
 import type {OsmFeature, OsmLoaderInput} from '../osm/osmFeature.js';
 import {loadSourceRows} from '../records/loadSourceRows.js';
 import type {SourceRow} from '../records/sourceRow.js';
+import {isMarkedClosed} from './osmClosures.js';
 import {
   getExclusionReason,
   hasRestroom,
@@ -37,9 +38,12 @@ async function* readSourceRows(
     }
     const identity = {externalId: id, location: id, area};
     const reason = getExclusionReason(tags);
-    yield reason === undefined
-      ? {status: 'active', point, fields: mapRestroomTags(tags), ...identity}
-      : {status: 'excluded', reason, ...identity};
+    if (reason !== undefined) {
+      yield {status: 'excluded', reason, ...identity};
+      continue;
+    }
+    const status = isMarkedClosed(tags) ? 'closed' : 'active';
+    yield {status, point, fields: mapRestroomTags(tags), ...identity};
   }
 }
 
@@ -49,7 +53,7 @@ export function loadOsmRestrooms(input: OsmLoaderInput): Promise<ImportCounts> {
   return loadSourceRows({
     ...options,
     source: OSM_SOURCE,
-    areas: [area],
+    area: {key: area, name: region.name},
     rowStreams: [readSourceRows(features, area)],
     // osmium refuses an extract that is cut inside a block or an XML document.
     tracksLastRows: false,

@@ -1,4 +1,6 @@
 import type {ListedAttributes} from '../../apiTypes.js';
+import {parseCoordinates} from '../coordinates.js';
+import type {FileImportInput} from '../FileImportInput.js';
 import type {ImportCounts} from '../importCounts.js';
 import {
   joinNotes,
@@ -6,12 +8,8 @@ import {
   type StatedFields,
 } from '../records/sourceRow.js';
 import {readCsvRows} from '../tables/readCsvRows.js';
-import {getCell, parseCoordinates, type TableRow} from '../tables/tableRow.js';
-import {
-  type FileImportInput,
-  importTableFiles,
-  type TableFormat,
-} from './importTableFiles.js';
+import {getCell, type TableRow} from '../tables/tableRow.js';
+import {importTableFiles, type TableFormat} from './importTableFiles.js';
 import {mapToiletMapHours} from './toiletMapHours.js';
 
 const ROOM_FLAGS = [

@@ -12,7 +12,7 @@ const MAX_RECORD_BYTES = 1024 * 1024;
 const LINE_ENDINGS = ['\r\n', '\n', '\r'];
 const LINE_ENDING_PATTERN = /\r\n|\n|\r/g;
 
-type CsvRecord = {values: string[]; lineNumber: number};
+export type CsvRecord = {values: string[]; lineNumber: number};
 
 export async function* readCsvRecords(
   filePath: string,
@@ -49,6 +49,18 @@ export async function* readCsvRecords(
   }
 }
 
+export function assertLastRecordComplete(
+  filePath: string,
+  lastRecord: CsvRecord | undefined,
+  fieldCount: number,
+): void {
+  if (lastRecord && lastRecord.values.length < fieldCount) {
+    throw new ImportError(
+      `${filePath} is truncated: its last row, line ${lastRecord.lineNumber}, has ${lastRecord.values.length} of ${fieldCount} fields`,
+    );
+  }
+}
+
 export async function* readCsvRows(
   filePath: string,
   requiredColumns: string[],
@@ -73,9 +85,5 @@ export async function* readCsvRows(
         : `field count differs from the header's ${columns.length}`,
     };
   }
-  if (lastRecord !== undefined && lastRecord.values.length < columns.length) {
-    throw new ImportError(
-      `${filePath} is truncated: its last row, line ${lastRecord.lineNumber}, has ${lastRecord.values.length} of ${columns.length} fields`,
-    );
-  }
+  assertLastRecordComplete(filePath, lastRecord, columns.length);
 }

@@ -29,22 +29,3 @@ export function getCell(row: TableRow, column: string): string {
     .normalize()
     .trim();
 }
-
-/** Degrees have no thousands separator, so a comma is always a decimal mark. */
-function parseDegrees(text: string): number {
-  const normalizedText = text
-    .normalize('NFKC')
-    .trim()
-    .replace(',', '.')
-    .replace('−', '-');
-  return /^[-+]?\d+(\.\d+)?(e[-+]?\d+)?$/i.test(normalizedText)
-    ? Number(normalizedText)
-    : NaN;
-}
-
-export function parseCoordinates(
-  latitudeText: string,
-  longitudeText: string,
-): Coordinates {
-  return {lat: parseDegrees(latitudeText), lng: parseDegrees(longitudeText)};
-}
