@@ -1,14 +1,17 @@
-import {Argument, Command, InvalidArgumentError, Option} from 'commander';
+import {Argument, Command} from 'commander';
 import type {Pool} from 'pg';
-import {z} from 'zod';
 
-import {createPool} from '../database/pool.js';
+import {withPool} from '../database/withPool.js';
 import {
   accessTypeValues,
   keySchemeValues,
   keyScopeValues,
   roomTypeValues,
 } from '../generated/api.js';
+import {
+  createIdArgument,
+  createSinceOption,
+} from '../moderation/commandArguments.js';
 import {parseCorrection} from '../moderation/corrections.js';
 import {
   CONTRIBUTION_TYPES,
@@ -20,6 +23,7 @@ import {
   revertContributions,
 } from '../moderation/moderationActions.js';
 import {
+  describeVisibility,
   listAddedRestrooms,
   listContributions,
   listReportedRestrooms,
@@ -32,30 +36,20 @@ type SinceOption = {since: Date};
 
 const DEFAULT_LIST_WINDOW_MS = 30 * 24 * 60 * 60 * 1000;
 
-// A time without an offset would be read in the time zone of the moderator's computer.
-const timeSchema = z.union([z.iso.date(), z.iso.datetime({offset: true})]);
-
-function parseTime(text: string): Date {
-  if (!timeSchema.safeParse(text).success) {
-    throw new InvalidArgumentError(
-      'Expected a UTC date such as 2027-01-31, or a time such as 2027-01-31T09:30:00+11:00.',
-    );
-  }
-  return new Date(text);
-}
-
-function createSinceOption(): Option {
-  return new Option(
-    '--since <time>',
-    'ISO 8601 date, or time with an offset',
-  ).argParser(parseTime);
-}
-
-async function withPool<Result>(
+function withDatabase<Result>(
   runQueries: (pool: Pool) => Promise<Result>,
 ): Promise<Result> {
-  const pool = createPool(readSettings(process.env).databaseUrl);
-  return runQueries(pool).finally(() => pool.end());
+  return withPool(readSettings(process.env).databaseUrl, runQueries);
+}
+
+async function printRestroom(pool: Pool, id: string): Promise<void> {
+  console.dir(await getRestroom(pool, id), {depth: null});
+  console.log(`Status: ${await describeVisibility(pool, id)}.`);
+  for (const contribution of await listContributions(pool, id)) {
+    const {createdAt, contributionType, content, isReverted} = contribution;
+    const suffix = isReverted ? ' (reverted)' : '';
+    console.log(`${createdAt} ${contributionType} ${content}${suffix}`);
+  }
 }
 
 const program = new Command('npm run moderate --').description(
@@ -75,7 +69,7 @@ program
   .action(async (category: string, {since}: SinceOption) => {
     const listRestrooms =
       category === 'reported' ? listReportedRestrooms : listAddedRestrooms;
-    const restrooms = await withPool<object[]>(pool =>
+    const restrooms = await withDatabase<object[]>(pool =>
       listRestrooms(pool, since),
     );
     if (restrooms.length === 0) {
@@ -86,40 +80,26 @@ program
   });
 
 program
-  .command('show <id>')
+  .command('show')
   .description('print a restroom and the history of its contributions')
-  .action((id: string) =>
-    withPool(async pool => {
-      console.dir(await getRestroom(pool, id), {depth: null});
-      for (const {
-        createdAt,
-        contributionType,
-        isReverted,
-        content,
-      } of await listContributions(pool, id)) {
-        console.log(
-          createdAt,
-          contributionType,
-          content,
-          isReverted ? '(reverted)' : '',
-        );
-      }
-    }),
-  );
+  .addArgument(createIdArgument())
+  .action((id: string) => withDatabase(pool => printRestroom(pool, id)));
 
 program
-  .command('hide <id>')
+  .command('hide')
   .description('remove a restroom from the map')
+  .addArgument(createIdArgument())
   .action(async (id: string) => {
-    await withPool(pool => hideRestroom(pool, id));
+    await withDatabase(pool => hideRestroom(pool, id));
     console.log(`Hid ${id}.`);
   });
 
 program
-  .command('restore <id>')
+  .command('restore')
   .description('undo hide or merge')
+  .addArgument(createIdArgument())
   .action(async (id: string) => {
-    const isVisible = await withPool(pool => restoreRestroom(pool, id));
+    const isVisible = await withDatabase(pool => restoreRestroom(pool, id));
     console.log(
       isVisible
         ? `Restored ${id}.`
@@ -128,8 +108,9 @@ program
   });
 
 program
-  .command('correct <id>')
+  .command('correct')
   .description("override a restroom's fields")
+  .addArgument(createIdArgument())
   .option('--name <text>')
   .option('--lat <degrees>')
   .option('--lng <degrees>')
@@ -145,21 +126,24 @@ program
       options,
       readSettings(process.env).supportedCountries,
     );
-    await withPool(pool => correctRestroom(pool, id, fields));
+    await withDatabase(pool => correctRestroom(pool, id, fields));
     console.log(`Corrected ${id}.`);
   });
 
 program
-  .command('merge <duplicateId> <remainingId>')
+  .command('merge')
   .description('hide a duplicate and redirect its later contributions')
+  .addArgument(createIdArgument('duplicateId'))
+  .addArgument(createIdArgument('remainingId'))
   .action(async (duplicateId: string, remainingId: string) => {
-    await withPool(pool => mergeRestrooms(pool, duplicateId, remainingId));
+    await withDatabase(pool => mergeRestrooms(pool, duplicateId, remainingId));
     console.log(`Merged ${duplicateId} into ${remainingId}.`);
   });
 
 program
-  .command('revert <id>')
+  .command('revert')
   .description("stop counting a restroom's contributions since a time")
+  .addArgument(createIdArgument())
   .addArgument(new Argument('<type>').choices(CONTRIBUTION_TYPES))
   .addOption(createSinceOption().makeOptionMandatory())
   .action(
@@ -168,7 +152,7 @@ program
       contributionType: ContributionType,
       {since}: SinceOption,
     ) => {
-      const revertedCount = await withPool(pool =>
+      const revertedCount = await withDatabase(pool =>
         revertContributions(pool, id, contributionType, since),
       );
       console.log(`Reverted ${contributionType}: ${revertedCount}.`);

@@ -1,3 +1,4 @@
+import {createPrivateKey} from 'node:crypto';
 import {readFileSync} from 'node:fs';
 
 import {
@@ -44,7 +45,7 @@ export function createAppStoreVerifier(
   ApiClient = AppStoreServerAPIClient,
 ): ReceiptVerifier {
   const {bundleId, appId, keyId, issuerId, productIds} = settings;
-  const privateKey = readFileSync(settings.privateKeyFile, 'utf8');
+  const privateKey = readPrivateKey(settings.privateKeyFile);
   const rootCertificates = settings.rootCertificateFiles.map(filePath =>
     readFileSync(filePath),
   );
@@ -87,6 +88,19 @@ export function createAppStoreVerifier(
       };
     },
   };
+}
+
+/** The library first parses the key during a request, where a wrong file would look like an outage. */
+function readPrivateKey(filePath: string): string {
+  const privateKey = readFileSync(filePath, 'utf8');
+  try {
+    createPrivateKey(privateKey);
+  } catch {
+    throw new Error(
+      `APP_STORE_PRIVATE_KEY_FILE must be a .p8 private key, and ${filePath} is not`,
+    );
+  }
+  return privateKey;
 }
 
 /** Finds the configured environment that accepts the receipt's signature and bundle id. */

@@ -27,6 +27,9 @@ const STATES_WITH_ACCESS = [
 // A malformed token, an unknown token, and one that expired too long ago to query.
 const INVALID_TOKEN_STATUSES = [400, 404, 410];
 
+// The token becomes part of a URL. Any other text would fail on the way and look like an outage.
+const TOKEN_PATTERN = /^[!-~]{1,4096}$/;
+
 /** Asks Google Play for the current state of the subscription behind a purchase token. */
 export function createPlayStoreVerifier(
   settings: PlayStoreSettings,
@@ -34,6 +37,12 @@ export function createPlayStoreVerifier(
 ): ReceiptVerifier {
   return {
     async verifyReceipt(token) {
+      if (!TOKEN_PATTERN.test(token)) {
+        throw new ApiError(
+          'invalid_receipt',
+          'a purchase token must have 1 to 4096 printable ASCII characters',
+        );
+      }
       const {data: subscription} = await publisher.purchases.subscriptionsv2
         .get(
           {packageName: settings.packageName, token},

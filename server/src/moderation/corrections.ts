@@ -12,6 +12,9 @@ import {requireSupportedPosition} from '../restrooms/addRestroom.js';
 import {parseName, parseText} from '../restrooms/restroomText.js';
 import type {SourceRecordFields} from '../restrooms/sourceRecords.js';
 
+/** The limit that openapi.yaml sets for users. */
+const MAX_INSTRUCTIONS_LENGTH = 500;
+
 const correctionSchema = z
   .object({
     name: z.string().transform(parseName),
@@ -23,6 +26,7 @@ const correctionSchema = z
     accessType: z.enum(accessTypeValues),
     entranceInstructions: z
       .string()
+      .max(MAX_INSTRUCTIONS_LENGTH)
       .transform(text => parseText('entranceInstructions', text) || null),
     has: z.array(z.enum(attributeValues)),
     lacks: z.array(z.enum(attributeValues)),
@@ -35,7 +39,20 @@ const correctionSchema = z
   .refine(
     ({lat, lng}) => (lat === undefined) === (lng === undefined),
     'give --lat and --lng together',
+  )
+  .refine(
+    ({has = [], lacks = []}) =>
+      !has.some(attribute => lacks.includes(attribute)),
+    '--has and --lacks must not share an attribute',
   );
+
+/** Names the option as the moderator typed it: `--room-type` for `roomType`. */
+function formatIssue({path: [fieldName], message}: z.core.$ZodIssue): string {
+  if (typeof fieldName !== 'string') {
+    return message;
+  }
+  return `--${fieldName.replace(/[A-Z]/g, '-$&').toLowerCase()}: ${message}`;
+}
 
 /** Turns the options of `moderate correct` into source record fields. */
 export function parseCorrection(
@@ -44,7 +61,7 @@ export function parseCorrection(
 ): Partial<SourceRecordFields> {
   const result = correctionSchema.safeParse(options);
   if (!result.success) {
-    throw new Error(z.prettifyError(result.error));
+    throw new Error(result.error.issues.map(formatIssue).join('\n'));
   }
   const {lat, lng, has = [], lacks = [], ...fields} = result.data;
   const listedAttributes: ListedAttributes = Object.fromEntries([

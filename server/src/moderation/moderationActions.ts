@@ -1,4 +1,4 @@
-import type {Pool} from 'pg';
+import type {Pool, PoolClient} from 'pg';
 
 import {refreshTallies} from '../confirmations/tallies.js';
 import {withTransaction} from '../database/pool.js';
@@ -19,9 +19,22 @@ const STORAGE_BY_CONTRIBUTION_TYPE = {
   hours: {table: 'hours_edits', refreshSummary: refreshEditedHours},
 };
 
+/** A change to a merged restroom would not reach the map, so it is refused. */
+async function lockUnmergedRestroom(
+  client: PoolClient,
+  restroomId: string,
+): Promise<void> {
+  const {mergedIntoId} = await lockRestroom(client, restroomId);
+  if (mergedIntoId !== null) {
+    throw new Error(
+      `restroom ${restroomId} is merged into ${mergedIntoId}; use that id, or restore it first`,
+    );
+  }
+}
+
 export function hideRestroom(pool: Pool, restroomId: string): Promise<void> {
   return withTransaction(pool, async client => {
-    await lockRestroom(client, restroomId);
+    await lockUnmergedRestroom(client, restroomId);
     await client.query(
       'UPDATE restrooms SET is_hidden_by_moderator = true WHERE id = $1',
       [restroomId],
@@ -51,7 +64,7 @@ export function correctRestroom(
   fields: Partial<SourceRecordFields>,
 ): Promise<void> {
   return withTransaction(pool, async client => {
-    const {id} = await lockRestroom(client, restroomId);
+    await lockUnmergedRestroom(client, restroomId);
     await client.query(
       `INSERT INTO source_records AS previous (source_id, external_id, restroom_id, fields)
        VALUES ('moderator', $1::uuid, $1, $2)
@@ -60,9 +73,12 @@ export function correctRestroom(
          'listedAttributes',
          (previous.fields->'listedAttributes') || (excluded.fields->'listedAttributes')
        )`,
-      [id, {...fields, listedAttributes: fields.listedAttributes ?? {}}],
+      [
+        restroomId,
+        {...fields, listedAttributes: fields.listedAttributes ?? {}},
+      ],
     );
-    await refreshRestrooms(client, [id]);
+    await refreshRestrooms(client, [restroomId]);
   });
 }
 
@@ -101,7 +117,7 @@ export function revertContributions(
   const {table, refreshSummary} =
     STORAGE_BY_CONTRIBUTION_TYPE[contributionType];
   return withTransaction(pool, async client => {
-    await lockRestroom(client, restroomId);
+    await lockUnmergedRestroom(client, restroomId);
     const {rowCount} = await client.query(
       `UPDATE ${table} SET is_reverted = true
        WHERE restroom_id = $1 AND created_at >= $2 AND NOT is_reverted`,

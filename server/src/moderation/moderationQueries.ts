@@ -76,3 +76,21 @@ export async function listContributions(
   );
   return rows;
 }
+
+/** Whether the restroom is on the map, and if not, why. */
+export async function describeVisibility(
+  database: Queryable,
+  restroomId: string,
+): Promise<string | undefined> {
+  const {rows} = await database.query<{visibility: string}>(
+    `SELECT CASE
+       WHEN is_visible THEN 'on the map'
+       WHEN merged_into_id IS NOT NULL THEN 'merged into ' || merged_into_id
+       WHEN is_hidden_by_moderator THEN 'hidden by a moderator'
+       ELSE 'closed or dropped by its source'
+     END AS visibility
+     FROM restrooms WHERE id = $1`,
+    [restroomId],
+  );
+  return rows[0]?.visibility;
+}

@@ -5,11 +5,14 @@ import {
 } from '@apple/app-store-server-library';
 import {describe, expect, it} from 'vitest';
 
+import {createAppStoreVerifier} from '../../src/entitlements/appStoreVerifier.js';
 import type {AppStoreSettings} from '../../src/settings.js';
 import {createDevReceipt} from '../support/requestBuilders.js';
+import {writeTemporaryFile} from '../support/temporaryFiles.js';
 import {setUpTestDatabase} from '../support/testDatabase.js';
 import {createCertificateChain} from './certificateChain.js';
 import {
+  APP_IDENTIFIERS,
   BUNDLE_ID,
   createVerifierWithMockStore,
   TRANSACTION_ID,
@@ -213,4 +216,17 @@ it.each([
     status: 422,
     code: 'invalid_receipt',
   });
+});
+
+it('refuses at start-up a private key file that holds no key', () => {
+  const settings: AppStoreSettings = {
+    ...APP_IDENTIFIERS,
+    privateKeyFile: writeTemporaryFile('key.p8', 'not a key'),
+    rootCertificateFiles: [],
+    environments: ['Production'],
+  };
+
+  expect(() => createAppStoreVerifier(settings)).toThrow(
+    'APP_STORE_PRIVATE_KEY_FILE must be a .p8 private key',
+  );
 });

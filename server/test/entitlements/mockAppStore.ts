@@ -1,19 +1,16 @@
 import {generateKeyPairSync} from 'node:crypto';
-import {mkdtemp, rm, writeFile} from 'node:fs/promises';
 import {createServer} from 'node:http';
-import {tmpdir} from 'node:os';
-import path from 'node:path';
 
 import {AppStoreServerAPIClient} from '@apple/app-store-server-library';
 import express from 'express';
 import {jwtVerify} from 'jose';
 import fetch from 'node-fetch';
-import {onTestFinished} from 'vitest';
 
 import {createAppStoreVerifier} from '../../src/entitlements/appStoreVerifier.js';
 import type {ReceiptVerifier} from '../../src/entitlements/ReceiptVerifier.js';
 import type {AppStoreSettings} from '../../src/settings.js';
 import {listenOnLoopback} from '../support/loopback.js';
+import {writeTemporaryFile} from '../support/temporaryFiles.js';
 import {
   PRODUCT_IDS,
   sendStoreReply,
@@ -22,7 +19,13 @@ import {
 
 export const BUNDLE_ID = 'com.example.alcove';
 export const TRANSACTION_ID = '2000000123456789';
-const ISSUER_ID = 'issuer';
+export const APP_IDENTIFIERS = {
+  bundleId: BUNDLE_ID,
+  appId: 1,
+  issuerId: 'issuer',
+  keyId: 'key',
+  productIds: PRODUCT_IDS,
+};
 
 /** The real verifier, trusting rootCertificate and calling a loopback App Store Server API that sends `reply`. */
 export async function createVerifierWithMockStore(
@@ -36,7 +39,7 @@ export async function createVerifierWithMockStore(
     async (request, response) => {
       const token = request.headers.authorization?.replace('Bearer ', '') ?? '';
       await jwtVerify(token, apiKey.publicKey, {
-        issuer: ISSUER_ID,
+        issuer: APP_IDENTIFIERS.issuerId,
         audience: 'appstoreconnect-v1',
       });
       sendStoreReply(response, reply);
@@ -60,26 +63,16 @@ export async function createVerifierWithMockStore(
     }
   }
 
-  const directory = await mkdtemp(path.join(tmpdir(), 'alcove-app-store-'));
-  onTestFinished(() => rm(directory, {recursive: true}));
-  const privateKeyFile = path.join(directory, 'key.p8');
-  const rootCertificateFile = path.join(directory, 'root.cer');
-  await writeFile(
-    privateKeyFile,
+  const privateKeyFile = writeTemporaryFile(
+    'key.p8',
     apiKey.privateKey.export({type: 'pkcs8', format: 'pem'}),
   );
-  await writeFile(rootCertificateFile, rootCertificate);
-
   return createAppStoreVerifier(
     {
-      bundleId: BUNDLE_ID,
-      appId: 1,
-      issuerId: ISSUER_ID,
-      keyId: 'key',
+      ...APP_IDENTIFIERS,
       privateKeyFile,
-      rootCertificateFiles: [rootCertificateFile],
+      rootCertificateFiles: [writeTemporaryFile('root.cer', rootCertificate)],
       environments,
-      productIds: PRODUCT_IDS,
     },
     LoopbackApiClient,
   );

@@ -159,6 +159,8 @@ describe('a Google Play purchase token', () => {
     ['forged', 'forged-token'],
     ['a development receipt', createDevReceipt()],
     ['a valid token with a suffix', `${PURCHASE_TOKEN}?copy=2`],
+    ['an unpaired surrogate', 'token\ud800'],
+    ['too long for a URL', 'x'.repeat(20_000)],
   ])('is refused when it is %s', async (_description, receipt) => {
     expect(await verifyReceipt(createReply('ACTIVE'), {receipt})).toMatchObject(
       {code: 'invalid_receipt'},

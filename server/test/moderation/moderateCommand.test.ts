@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 
 import {describe, expect, it} from 'vitest';
 
+import {hideRestroom} from '../../src/moderation/moderationActions.js';
 import {setUpContributionApi} from '../support/contributionApi.js';
 import {insertRestroom} from '../support/restroomFixtures.js';
 import {runScript} from '../support/runScript.js';
@@ -35,6 +36,21 @@ describe('npm run moderate', () => {
 
     expect((await runModerate('show', id)).stdout).toMatch(
       /Z votes weight 1 .+\n.+Z reports removed/,
+    );
+  });
+
+  it('shows why a restroom is not on the map', async () => {
+    const {id} = await insertRestroom(pool);
+    await hideRestroom(pool, id);
+
+    expect((await runModerate('show', id)).stdout).toContain(
+      'Status: hidden by a moderator.',
+    );
+  });
+
+  it('refuses an id that is not a UUID', async () => {
+    expect((await runModerate('hide', 'abc')).stderr).toContain(
+      'Expected the UUID of a restroom',
     );
   });
 

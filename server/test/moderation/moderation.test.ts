@@ -8,6 +8,7 @@ import {
   hideRestroom,
   mergeRestrooms,
   restoreRestroom,
+  revertContributions,
 } from '../../src/moderation/moderationActions.js';
 import {
   listAddedRestrooms,
@@ -131,7 +132,9 @@ describe('a correction', () => {
     [{}, 'at least one field'],
     [{lat: '-37.8'}, '--lat and --lng together'],
     [{lat: '37.8', lng: '144.9'}, 'must lie in one of AU'],
-    [{roomType: 'large'}, 'roomType'],
+    [{roomType: 'large'}, '--room-type: '],
+    [{has: ['shower'], lacks: ['shower']}, '--has and --lacks must not share'],
+    [{entranceInstructions: 'x'.repeat(501)}, '--entrance-instructions: '],
   ])('with %j is refused', (options, expectedMessage) => {
     expect(() => applyCorrection(options)).toThrow(expectedMessage);
   });
@@ -175,6 +178,16 @@ describe('a merge', () => {
     const {body} = await postConfirmation(id, request).expect(200);
 
     expect(body.restroom).toMatchObject({id: remainingId, tallies: []});
+  });
+
+  it.each([
+    ['hide', () => hideRestroom(pool, id)],
+    ['correct', () => applyCorrection({name: 'Platform 1'})],
+    ['revert', () => revertContributions(pool, id, 'votes', new Date(0))],
+  ])('makes %s name the remaining restroom', async (_command, runAction) => {
+    await mergeRestrooms(pool, id, remainingId);
+
+    await expect(runAction()).rejects.toThrow(`is merged into ${remainingId}`);
   });
 
   it('is undone by restore', async () => {
