@@ -1,5 +1,5 @@
 import {runMigrations} from '../src/database/migrations.js';
-import {createPool} from '../src/database/pool.js';
+import {withPool} from '../src/database/withPool.js';
 import {runCommand} from '../src/runCommand.js';
 import {readSettings} from '../src/settings.js';
 import {closeOnSignals, startServer} from '../src/startServer.js';
@@ -17,10 +17,8 @@ await runCommand(async () => {
   });
   await createDatabaseIfMissing(settings.databaseUrl);
   await runMigrations(settings.databaseUrl);
-
-  const pool = createPool(settings.databaseUrl);
-  await loadSeedIfNeeded(pool, settings.dataDirectory).finally(() =>
-    pool.end(),
+  await withPool(settings.databaseUrl, pool =>
+    loadSeedIfNeeded(pool, settings.dataDirectory),
   );
 
   const receiptVerifier = new FakeReceiptVerifier();

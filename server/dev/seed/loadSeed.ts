@@ -18,10 +18,12 @@ import {loadSeedTowns} from './seedTowns.js';
 import {writeSeedRegion} from './writeSeedRegion.js';
 
 async function hasRealData(pool: Pool): Promise<boolean> {
-  const {rows} = await pool.query<{id: string}>(
-    'SELECT id FROM sources WHERE imported_at IS NOT NULL',
+  const {rows} = await pool.query(
+    `SELECT WHERE NOT EXISTS (SELECT FROM sources WHERE id = $1)
+       AND (EXISTS (SELECT FROM sources WHERE imported_at IS NOT NULL) OR EXISTS (SELECT FROM restrooms))`,
+    [SEED_SOURCE.id],
   );
-  return rows.length > 0 && rows.every(({id}) => id !== SEED_SOURCE.id);
+  return rows.length > 0;
 }
 
 async function hasRoutingGraph(
@@ -50,7 +52,7 @@ async function loadSeedCity(pool: Pool, dataDirectory: string): Promise<void> {
 }
 
 /**
- * Loads the seed into a database without imported data. Every step is idempotent and the routing graph comes
+ * Loads the seed into a database without imports or restrooms. Every step is idempotent and the routing graph comes
  * last, so the next call completes an interrupted load and refills an emptied `dataDirectory`.
  */
 export async function loadSeedIfNeeded(

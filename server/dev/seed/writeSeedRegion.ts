@@ -5,6 +5,11 @@ import type {Geometry} from 'geojson';
 import type {Pool} from 'pg';
 
 import type {Bounds, OsmTags} from '../../src/imports/osm/osmFeature.js';
+import {
+  FEATURES_FILE_NAME,
+  REGION_FILE_NAME,
+  XML_ROADS_FILE_NAME,
+} from '../../src/imports/osm/preparedRegion.js';
 import {createBuildings} from './buildings.js';
 import {AREAS} from './city/areas.js';
 import {FOOTWAYS} from './city/footways.js';
@@ -89,12 +94,12 @@ export async function writeSeedRegion(
   const lines = [...roads, ...RAILWAYS, river];
   const buildings = await createBuildings(pool, lines, AREAS);
   const contentsByFileName = {
-    'region.json': JSON.stringify({
+    [REGION_FILE_NAME]: JSON.stringify({
       name: SEED_REGION_NAME,
       bounds: SEED_BOUNDS,
     }),
-    'features.geojsonseq': formatFeatures(lines, [...AREAS, ...buildings]),
-    'roads.osm': formatOsmXml(roads),
+    [FEATURES_FILE_NAME]: formatFeatures(lines, [...AREAS, ...buildings]),
+    [XML_ROADS_FILE_NAME]: formatOsmXml(roads),
   };
   for (const [fileName, contents] of Object.entries(contentsByFileName)) {
     await writeFile(join(outputDirectory, fileName), contents);

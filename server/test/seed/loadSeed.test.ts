@@ -1,7 +1,4 @@
-import {mkdtempSync} from 'node:fs';
 import {rm} from 'node:fs/promises';
-import {tmpdir} from 'node:os';
-import {join} from 'node:path';
 
 import ngeohash from 'ngeohash';
 import {afterAll, beforeAll, describe, expect, it} from 'vitest';
@@ -9,6 +6,7 @@ import {afterAll, beforeAll, describe, expect, it} from 'vitest';
 import {loadSeedIfNeeded} from '../../dev/seed/loadSeed.js';
 import type {Coordinates, Restroom, Route} from '../../src/apiTypes.js';
 import {getOsmDataset} from '../../src/imports/osm/osmDataset.js';
+import {addRestroom} from '../../src/restrooms/addRestroom.js';
 import {createRestroomsRouter} from '../../src/restrooms/restroomsRouter.js';
 import {createRoutingEngine} from '../../src/routing/routingEngine.js';
 import {createRoutingRouter} from '../../src/routing/routingRouter.js';
@@ -17,6 +15,8 @@ import {
   importGeonamesRows,
   VICTORIA,
 } from '../search/placeFixtures.js';
+import {createAddRestroomRequest} from '../support/requestBuilders.js';
+import {createTemporaryDirectory} from '../support/temporaryFiles.js';
 import {createTestApp} from '../support/testApp.js';
 import {setUpTestDatabase} from '../support/testDatabase.js';
 
@@ -25,8 +25,7 @@ const DEFAULT_POSITION = {lat: -37.8174, lng: 144.966};
 const STAIRWAY_POSITION = {lat: -37.82, lng: 144.9685};
 const SEED_CELLS = ['r1r0f', ...ngeohash.neighbors('r1r0f')];
 
-const dataDirectory = mkdtempSync(join(tmpdir(), 'alcove-seed-test-'));
-afterAll(() => rm(dataDirectory, {recursive: true}));
+const dataDirectory = createTemporaryDirectory();
 
 describe('an empty database', {timeout: SEED_TIMEOUT_MS}, () => {
   const {pool} = setUpTestDatabase();
@@ -151,5 +150,17 @@ describe('a database with imported data', () => {
     await loadSeedIfNeeded(pool, dataDirectory);
 
     expect((await pool.query('SELECT FROM restrooms')).rowCount).toBe(0);
+  });
+});
+
+describe('a database with only restrooms that users added', () => {
+  const {pool} = setUpTestDatabase();
+
+  it('is not seeded', async () => {
+    await addRestroom(pool, createAddRestroomRequest(), ['AU']);
+
+    await loadSeedIfNeeded(pool, dataDirectory);
+
+    expect((await pool.query('SELECT FROM restrooms')).rowCount).toBe(1);
   });
 });

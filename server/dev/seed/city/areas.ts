@@ -1,7 +1,7 @@
 import type {OsmTags} from '../../../src/imports/osm/osmFeature.js';
 import {createCircle, parsePath, type Point, smoothPath} from '../geometry.js';
-import {hoddle, type Shape, victoria} from './frames.js';
-import {followRiver, RIVER_HALF_WIDTH_METERS} from './river.js';
+import {fromHoddle, fromVictoria, type Shape} from './frames.js';
+import {offsetRiverPath, RIVER_HALF_WIDTH_METERS} from './river.js';
 
 const NORTH_BANK = RIVER_HALF_WIDTH_METERS;
 const SOUTH_BANK = -RIVER_HALF_WIDTH_METERS;
@@ -21,64 +21,67 @@ const PARKS = createAreas(
   {
     'Flagstaff Gardens': parsePath(
       '-924,924 -693,924 -693,1239 -924,1239',
-      hoddle,
+      fromHoddle,
     ),
-    'Carlton Gardens': parsePath('-260,0 190,0 190,720 -260,720', victoria),
-    'Argyle Square': parsePath('-650,370 -520,370 -520,550 -650,550', victoria),
+    'Carlton Gardens': parsePath('-260,0 190,0 190,720 -260,720', fromVictoria),
+    'Argyle Square': parsePath(
+      '-650,370 -520,370 -520,550 -650,550',
+      fromVictoria,
+    ),
     'Lincoln Square': parsePath(
       '-911,390 -781,390 -781,530 -911,530',
-      victoria,
+      fromVictoria,
     ),
-    'Parliament Gardens': parsePath('85,-164 190,-164 190,-365', victoria),
+    'Parliament Gardens': parsePath('85,-164 190,-164 190,-365', fromVictoria),
     'Treasury Gardens': parsePath(
       '426,-819 680,-819 680,-614 320,-614',
-      victoria,
+      fromVictoria,
     ),
     'Fitzroy Gardens': parsePath(
       '680,-819 1130,-819 1130,-164 680,-164',
-      victoria,
+      fromVictoria,
     ),
     'Yarra Park': parsePath(
       '940,-819 1770,-819 1770,-1510 1280,-1400 940,-1180',
-      victoria,
+      fromVictoria,
     ),
     'Citizens Park': parsePath(
       '2530,-630 2720,-630 2720,-420 2530,-420',
-      victoria,
+      fromVictoria,
     ),
-    'Library Lawn': parsePath('0,809 60,809 60,924 0,924', hoddle),
+    'Library Lawn': parsePath('0,809 60,809 60,924 0,924', fromHoddle),
     'Batman Park': [
-      ...followRiver(NORTH_BANK, -1040, -800),
-      ...parsePath('-924,-70 -1155,-80', hoddle),
+      ...offsetRiverPath(NORTH_BANK, -1040, -800),
+      ...parsePath('-924,-70 -1155,-80', fromHoddle),
     ],
     'Birrarung Marr': [
-      ...followRiver(NORTH_BANK, 280, 790),
+      ...offsetRiverPath(NORTH_BANK, 280, 790),
       ...parsePath('775,-315 530,-75 490,-5 255,-35'),
     ],
     'Olympic Park': [
-      ...followRiver(NORTH_BANK, 960, 1810),
-      victoria(1770, -1680),
+      ...offsetRiverPath(NORTH_BANK, 960, 1810),
+      fromVictoria(1770, -1680),
       [990, -645],
     ],
     'Alexandra Gardens': [
-      ...followRiver(SOUTH_BANK, 90, 830),
+      ...offsetRiverPath(SOUTH_BANK, 90, 830),
       ...parsePath('785,-695 420,-596 235,-670'),
     ],
     'Kings Domain': [
-      ...followRiver(SOUTH_BANK, 800, 1060),
+      ...offsetRiverPath(SOUTH_BANK, 800, 1060),
       ...parsePath('850,-1300 900,-1768 425,-1700 255,-725 235,-670 420,-596'),
     ],
     'Royal Botanic Gardens': [
-      ...followRiver(SOUTH_BANK, 1010, 1530),
+      ...offsetRiverPath(SOUTH_BANK, 1010, 1530),
       ...parsePath('1420,-1843 900,-1768 850,-1300'),
     ],
     'Albert Park Reserve': parsePath(
       '-1363,-1950 -739,-1950 -430,-1835 -380,-2550 -1363,-2550',
-      hoddle,
+      fromHoddle,
     ),
     'St Vincent Gardens': parsePath(
       '-1779,-1783 -1571,-1783 -1571,-1616 -1779,-1616',
-      hoddle,
+      fromHoddle,
     ),
   },
 );
@@ -88,7 +91,7 @@ const WATER = createAreas(
   {
     'Victoria Harbour': parsePath(
       '-1870,380 -1870,860 -2600,1000 -2600,700',
-      hoddle,
+      fromHoddle,
     ),
     'Ornamental Lake': smoothPath(
       parsePath(
@@ -98,7 +101,7 @@ const WATER = createAreas(
     'Albert Park Lake': smoothPath(
       parsePath(
         '-900,-2070 -600,-2030 -480,-2300 -600,-2520 -1000,-2480 -1200,-2110 -900,-2070',
-        hoddle,
+        fromHoddle,
       ),
     ),
   },
@@ -109,34 +112,34 @@ const LANDMARKS = createAreas(
   {
     'State Library Victoria': parsePath(
       '65,820 212,820 212,905 65,905',
-      hoddle,
+      fromHoddle,
     ),
-    'Melbourne Town Hall': parsePath('18,250 95,250 95,336 18,336', hoddle),
+    'Melbourne Town Hall': parsePath('18,250 95,250 95,336 18,336', fromHoddle),
     'St Paul’s Cathedral': parsePath(
       '25,20 60,20 60,60 78,60 78,82 60,82 60,105 25,105',
-      hoddle,
+      fromHoddle,
     ),
     'Queen Victoria Market': parsePath(
       '-675,1290 -480,1290 -480,1500 -675,1590',
-      hoddle,
+      fromHoddle,
     ),
     'Federation Square': parsePath(
       '70,-20 215,-20 215,-140 120,-135 135,-75 70,-60',
-      hoddle,
+      fromHoddle,
     ),
-    'Hamer Hall': createCircle(hoddle(-58, -355), 34),
-    'Arts Centre Melbourne': createCircle(hoddle(-65, -505), 45),
+    'Hamer Hall': createCircle(fromHoddle(-58, -355), 34),
+    'Arts Centre Melbourne': createCircle(fromHoddle(-65, -505), 45),
     'National Gallery of Victoria': parsePath(
       '-125,-575 -28,-575 -30,-735 -125,-710',
-      hoddle,
+      fromHoddle,
     ),
     'Royal Exhibition Building': parsePath(
       '-130,285 60,285 60,350 -130,350',
-      victoria,
+      fromVictoria,
     ),
     'Melbourne Museum': parsePath(
       '-190,410 120,410 120,530 -190,530',
-      victoria,
+      fromVictoria,
     ),
     'Sidney Myer Music Bowl': createCircle([640, -740], 45),
     'Shrine of Remembrance': parsePath(
@@ -153,13 +156,16 @@ export const AREAS: Shape[] = [
   ...LANDMARKS,
   {
     tags: {natural: 'water', water: 'river'},
-    points: [...followRiver(NORTH_BANK), ...followRiver(SOUTH_BANK).reverse()],
+    points: [
+      ...offsetRiverPath(NORTH_BANK),
+      ...offsetRiverPath(SOUTH_BANK).reverse(),
+    ],
   },
   {
     tags: {building: 'train_station'},
     points: parsePath(
       '-300,-18 -18,-18 -18,-130 -45,-130 -45,-42 -300,-42',
-      hoddle,
+      fromHoddle,
     ),
   },
 ];

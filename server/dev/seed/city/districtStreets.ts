@@ -3,7 +3,11 @@ import {DISTRICTS} from './districts.js';
 
 const STREET_SUFFIX_PATTERN = / (Avenue|Drive|Esplanade|Lane|Parade|Road|Way)$/;
 
-function spaceStreets(nameList: string, startEdge: Segment, endEdge: Segment) {
+function createParallelStreets(
+  nameList: string,
+  startEdge: Segment,
+  endEdge: Segment,
+) {
   const names = nameList.split(', ');
   return names.flatMap(
     (name, index): Array<[name: string, points: Point[]]> => {
@@ -22,12 +26,12 @@ function spaceStreets(nameList: string, startEdge: Segment, endEdge: Segment) {
 export const DISTRICT_STREETS = Object.values(DISTRICTS).flatMap(district => {
   const [southWest, southEast, northEast, northWest] = district.corners;
   return [
-    ...spaceStreets(
+    ...createParallelStreets(
       district.westToEast,
       [southWest, southEast],
       [northWest, northEast],
     ),
-    ...spaceStreets(
+    ...createParallelStreets(
       district.southToNorth,
       [southWest, northWest],
       [southEast, northEast],

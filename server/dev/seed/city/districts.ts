@@ -1,5 +1,5 @@
 import type {Quadrilateral} from '../geometry.js';
-import {hoddle, victoria} from './frames.js';
+import {fromHoddle, fromVictoria} from './frames.js';
 
 /** Streets are evenly spaced from edge to edge. `-` is an edge whose street is defined elsewhere. "Street" is implied. */
 type District = {
@@ -12,10 +12,10 @@ type District = {
 export const DISTRICTS: Record<string, District> = {
   hoddleGrid: {
     corners: [
-      hoddle(-1155, 0),
-      hoddle(693, 0),
-      hoddle(693, 924),
-      hoddle(-1155, 924),
+      fromHoddle(-1155, 0),
+      fromHoddle(693, 0),
+      fromHoddle(693, 924),
+      fromHoddle(-1155, 924),
     ],
     westToEast:
       'Spencer, King, William, Queen, Elizabeth, Swanston, Russell, Exhibition, Spring',
@@ -24,30 +24,30 @@ export const DISTRICTS: Record<string, District> = {
   },
   cityNorth: {
     corners: [
-      hoddle(-693, 924),
-      hoddle(462, 924),
-      victoria(-260, 0),
-      victoria(-1562, 0),
+      fromHoddle(-693, 924),
+      fromHoddle(462, 924),
+      fromVictoria(-260, 0),
+      fromVictoria(-1562, 0),
     ],
     westToEast: 'William, Queen, Elizabeth, Swanston, Russell, Exhibition',
     southToNorth: '-, -',
   },
   docklands: {
     corners: [
-      hoddle(-1848, 0),
-      hoddle(-1386, 0),
-      hoddle(-1386, 924),
-      hoddle(-1848, 924),
+      fromHoddle(-1848, 0),
+      fromHoddle(-1386, 0),
+      fromHoddle(-1386, 924),
+      fromHoddle(-1848, 924),
     ],
     westToEast: 'Harbour Esplanade, Navigation Drive, Village, Wurundjeri Way',
     southToNorth: 'Flinders, Collins, Bourke, Stadium Drive, La Trobe',
   },
   westMelbourne: {
     corners: [
-      hoddle(-1386, 924),
-      hoddle(-924, 924),
-      victoria(-1823, 0),
-      victoria(-2343, 0),
+      fromHoddle(-1386, 924),
+      fromHoddle(-924, 924),
+      fromVictoria(-1823, 0),
+      fromVictoria(-2343, 0),
     ],
     westToEast: 'Adderley, Spencer, King',
     southToNorth:
@@ -55,10 +55,10 @@ export const DISTRICTS: Record<string, District> = {
   },
   northMelbourne: {
     corners: [
-      victoria(-2343, 0),
-      victoria(-1041, 0),
-      victoria(-1041, 1150),
-      victoria(-2343, 1150),
+      fromVictoria(-2343, 0),
+      fromVictoria(-1041, 0),
+      fromVictoria(-1041, 1150),
+      fromVictoria(-2343, 1150),
     ],
     westToEast:
       'Abbotsford, Curzon, Errol, Leveson, Chetwynd, Howard, Capel, Peel, Berkeley, Barry, -',
@@ -66,10 +66,10 @@ export const DISTRICTS: Record<string, District> = {
   },
   carlton: {
     corners: [
-      victoria(-1041, 0),
-      victoria(-260, 0),
-      victoria(-260, 1150),
-      victoria(-1041, 1150),
+      fromVictoria(-1041, 0),
+      fromVictoria(-260, 0),
+      fromVictoria(-260, 1150),
+      fromVictoria(-1041, 1150),
     ],
     westToEast:
       'Leicester, Bouverie, Swanston, Cardigan, Lygon, Drummond, Rathdowne',
@@ -77,20 +77,20 @@ export const DISTRICTS: Record<string, District> = {
   },
   carltonEast: {
     corners: [
-      victoria(-260, 720),
-      victoria(190, 720),
-      victoria(190, 1150),
-      victoria(-260, 1150),
+      fromVictoria(-260, 720),
+      fromVictoria(190, 720),
+      fromVictoria(190, 1150),
+      fromVictoria(-260, 1150),
     ],
     westToEast: '-, Canning, Station, -',
     southToNorth: 'Carlton, Barkly, Murchison, Elgin',
   },
   fitzroy: {
     corners: [
-      victoria(190, 0),
-      victoria(1770, 0),
-      victoria(1770, 1150),
-      victoria(190, 1150),
+      fromVictoria(190, 0),
+      fromVictoria(1770, 0),
+      fromVictoria(1770, 1150),
+      fromVictoria(190, 1150),
     ],
     westToEast:
       'Nicholson, Fitzroy, Brunswick, Napier, Gore, Smith, Oxford, Wellington, Rokeby, Islington, Hoddle',
@@ -98,20 +98,20 @@ export const DISTRICTS: Record<string, District> = {
   },
   eastMelbourne: {
     corners: [
-      victoria(1130, -819),
-      victoria(1770, -819),
-      victoria(1770, 0),
-      victoria(1130, 0),
+      fromVictoria(1130, -819),
+      fromVictoria(1770, -819),
+      fromVictoria(1770, 0),
+      fromVictoria(1130, 0),
     ],
     westToEast: 'Clarendon, Powlett, Simpson, Hoddle',
     southToNorth: '-, George, Hotham, Gipps, -, -',
   },
   richmond: {
     corners: [
-      victoria(1770, -1680),
-      victoria(3100, -1680),
-      victoria(3100, 0),
-      victoria(1770, 0),
+      fromVictoria(1770, -1680),
+      fromVictoria(3100, -1680),
+      fromVictoria(3100, 0),
+      fromVictoria(1770, 0),
     ],
     westToEast: '-, Rotherwood, Lennox, Waltham, Church, Mary, Coppin, Burnley',
     southToNorth:
@@ -119,10 +119,10 @@ export const DISTRICTS: Record<string, District> = {
   },
   southbank: {
     corners: [
-      hoddle(-739, -1950),
+      fromHoddle(-739, -1950),
       [425, -1700],
       [255, -725],
-      hoddle(-739, -780),
+      fromHoddle(-739, -780),
     ],
     westToEast: '-, Moore, Sturt, Dodds, Wells, -',
     southToNorth:
@@ -130,10 +130,10 @@ export const DISTRICTS: Record<string, District> = {
   },
   southMelbourne: {
     corners: [
-      hoddle(-2195, -1950),
-      hoddle(-739, -1950),
-      hoddle(-739, -780),
-      hoddle(-2195, -780),
+      fromHoddle(-2195, -1950),
+      fromHoddle(-739, -1950),
+      fromHoddle(-739, -780),
+      fromHoddle(-2195, -780),
     ],
     westToEast:
       'Pickles, Nelson Road, Montague, Ferrars, Cecil, Clarendon, Moray, Eastern Road',
@@ -142,10 +142,10 @@ export const DISTRICTS: Record<string, District> = {
   },
   southWharf: {
     corners: [
-      hoddle(-2195, -780),
-      hoddle(-1155, -780),
-      hoddle(-1155, -340),
-      hoddle(-2195, -340),
+      fromHoddle(-2195, -780),
+      fromHoddle(-1155, -780),
+      fromHoddle(-1155, -340),
+      fromHoddle(-2195, -340),
     ],
     westToEast: 'Boundary, Johnson, Montague, Ferrars, Cecil, Clarendon',
     southToNorth: '-, Gladstone, Munro, Normanby Road',
@@ -162,10 +162,10 @@ export const DISTRICTS: Record<string, District> = {
   },
   albertPark: {
     corners: [
-      hoddle(-2195, -2550),
-      hoddle(-1363, -2550),
-      hoddle(-1363, -1950),
-      hoddle(-2195, -1950),
+      fromHoddle(-2195, -2550),
+      fromHoddle(-1363, -2550),
+      fromHoddle(-1363, -1950),
+      fromHoddle(-2195, -1950),
     ],
     westToEast: 'Foote, Victoria Avenue, Montague, Ferrars, Canterbury Road',
     southToNorth: 'Danks, Page, Richardson, Kerferd Road, -',

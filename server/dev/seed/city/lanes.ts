@@ -1,4 +1,4 @@
-import {hoddle, type Shape} from './frames.js';
+import {fromHoddle, type Shape} from './frames.js';
 
 const HALF_BLOCK_METERS = 115.5;
 
@@ -18,8 +18,8 @@ export const LANES: Shape[] = LANE_ROWS.flatMap((row, rowIndex) =>
   [...row.matchAll(/([A-Z][^,]+) (-?\d+)/g)].map(([, name = '', x]) => ({
     tags: {highway: 'service', name},
     points: [
-      hoddle(Number(x), rowIndex * HALF_BLOCK_METERS),
-      hoddle(Number(x), (rowIndex + 1) * HALF_BLOCK_METERS),
+      fromHoddle(Number(x), rowIndex * HALF_BLOCK_METERS),
+      fromHoddle(Number(x), (rowIndex + 1) * HALF_BLOCK_METERS),
     ],
   })),
 );

@@ -10,7 +10,7 @@ export const RIVER_PATH = smoothPath(
 );
 
 /** Returns a line parallel to the river, north of it when `offsetMeters` is positive. */
-export function followRiver(
+export function offsetRiverPath(
   offsetMeters: number,
   minEast = -Infinity,
   maxEast = Infinity,

@@ -1,4 +1,4 @@
-import {hoddle} from '../city/frames.js';
+import {fromHoddle} from '../city/frames.js';
 import {
   ACCESSIBLE_ROOM,
   ALWAYS_OPEN,
@@ -9,13 +9,13 @@ import {
 } from './seedRestroom.js';
 
 /**
- * The restrooms around the default position, hoddle(-110, 46), nearest first. End-to-end tests rely on them:
+ * The restrooms around the default position, fromHoddle(-110, 46), nearest first. End-to-end tests rely on them:
  * the nearest is locked to MLAK, and the nearest four never close, so Emergency does not depend on the clock.
  */
 export const CENTRAL_RESTROOMS: SeedRestroom[] = [
   {
     name: 'Laneway Library',
-    point: hoddle(-165, 122),
+    point: fromHoddle(-165, 122),
     roomType: 'single',
     keyScheme: 'MLAK',
     hoursText: ALWAYS_OPEN,
@@ -26,7 +26,7 @@ export const CENTRAL_RESTROOMS: SeedRestroom[] = [
   },
   {
     name: 'Collins Arcade',
-    point: hoddle(12, 100),
+    point: fromHoddle(12, 100),
     roomType: 'single',
     hoursText: ALWAYS_OPEN,
     hasFee: false,
@@ -35,12 +35,12 @@ export const CENTRAL_RESTROOMS: SeedRestroom[] = [
   },
   {
     name: 'Station concourse',
-    point: hoddle(-12, -95),
+    point: fromHoddle(-12, -95),
     listedAttributes: {wheelchair: true},
   },
   {
     name: 'Market Lane',
-    point: hoddle(-312, 28),
+    point: fromHoddle(-312, 28),
     roomType: 'family',
     accessType: 'customersOnly',
     hoursText: ALWAYS_OPEN,
@@ -48,7 +48,7 @@ export const CENTRAL_RESTROOMS: SeedRestroom[] = [
   },
   {
     name: 'Civic Arcade, ground floor',
-    point: hoddle(-68, 275),
+    point: fromHoddle(-68, 275),
     roomType: 'accessible',
     keyScheme: 'MLAK',
     hoursText: 'Mon-Sun 8am-6pm',
@@ -57,13 +57,13 @@ export const CENTRAL_RESTROOMS: SeedRestroom[] = [
   },
   {
     name: 'Riverside walk',
-    point: hoddle(-275, -118),
+    point: fromHoddle(-275, -118),
     hoursText: DAYLIGHT,
     closedReportCount: 3,
   },
   {
     name: 'Promenade kiosk',
-    point: hoddle(-75, -268),
+    point: fromHoddle(-75, -268),
     roomType: 'single',
     hoursText: ALWAYS_OPEN,
     entranceInstructions: 'At river level, below Princes Bridge',
