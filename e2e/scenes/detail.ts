@@ -24,7 +24,7 @@ export const detailTours: Record<string, Tour> = {
   },
 
   async hours(driver) {
-    const {app, page, t, getControl, pressControl, showScene} = driver;
+    const {app, page, t, pressControl, showScene} = driver;
     const getDayControl = (key: 'closes' | 'dayOptions') =>
       page
         .getByRole('button', {name: t(`hours:${key}`, {day: ''}).trim()})
@@ -37,7 +37,7 @@ export const detailTours: Record<string, Tour> = {
     await showScene('detail-long-name', t('detail:features'));
     await driver.goBack();
     await pressControl('Lantern Court');
-    await page.getByText(t('detail:hours.all')).click();
+    await page.getByText(t('detail:hours.all'), {exact: true}).click();
     await showScene('detail-hours', t('detail:hours.localTime'));
     await driver.pressClose();
 
@@ -48,7 +48,6 @@ export const detailTours: Record<string, Tour> = {
     await driver.pressClose();
     await getDayControl('closes').click();
     await page.locator('input[type=time]').fill('01:00');
-    await showScene('hours-time-picker', getControl(t('done')));
     await pressControl(t('done'));
     await showScene('hours-error', t('hours:error.closeNotAfterOpen'));
     await pressControl(t('hours:allDay'), 'radio');

@@ -1,3 +1,4 @@
+import {DEFAULT_CONTROL_STATE} from '../../dev/preview/controls/PreviewControls';
 import {failRequests, withRequestsPending} from '../support/networkFaults';
 import type {Tour} from '../support/TourDriver';
 import {withTimeoutsSuspended} from '../support/withTimeoutsSuspended';
@@ -32,7 +33,14 @@ export const guidanceTours: Record<string, Tour> = {
     await pressControl(t('restroom:navigate'));
     await pressControl(t('guidance:mode.driving'), 'radio');
     await showScene('route-driving', page.getByRole('timer'));
-    await app.setControls({locationAccess: 'approximate'});
+    await withRequestsPending(driver, async () => {
+      await app.leaveRoute();
+      await showScene('route-off-route', t('guidance:offRoute.title'));
+    });
+    await app.setControls({
+      locationAccess: 'approximate',
+      position: DEFAULT_CONTROL_STATE.position,
+    });
     await showScene('route-approximate', t('guidance:notice.approximate'));
     await pressControl(t('guidance:end'));
 

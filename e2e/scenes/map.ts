@@ -4,7 +4,7 @@ import {DESERT_POSITION, KEY_HOLDER_PROFILE} from './sampleData';
 
 export const mapTours: Record<string, Tour> = {
   async map(driver) {
-    const {app, t, getControl, pressControl, showScene} = driver;
+    const {app, page, t, getControl, pressControl, showScene} = driver;
     await driver.launchApp({storedValues: {profile: KEY_HOLDER_PROFILE}});
     await showScene('map', getControl('Civic Arcade'));
     await pressControl(t('map:legend.title'));
@@ -20,8 +20,12 @@ export const mapTours: Record<string, Tour> = {
 
     await pressControl('Civic Arcade');
     await showScene('map-card', getControl(t('map:details')));
-    await pressControl(t('map:myNeeds'), 'checkbox');
+    // Offline, a cluster at street level lists its restrooms instead of zooming.
     await app.setControls({isAirplaneMode: true});
+    await page.getByRole('button').filter({hasText: /^3$/}).first().click();
+    await showScene('map-stack', page.getByRole('dialog'));
+    await driver.pressClose();
+    await pressControl(t('map:myNeeds'), 'checkbox');
     await showScene('map-offline-filtered', t('map:offline'));
   },
 

@@ -55,6 +55,12 @@ export const plusTours: Record<string, Tour> = {
     await pressControl(t('settings:offlineRegions'));
     await showScene('regions-empty', t('regions:empty.title'));
     await pressControl(t('regions:choose'));
+    await app.setControls({isAirplaneMode: true});
+    await showScene(
+      'regions-select-offline',
+      t('regions:selection.offline.message'),
+    );
+    await app.setControls({isAirplaneMode: false});
     await showScene('regions-select', downloadButton);
     await downloadButton.click();
     await showScene('regions-disk-full', t('regions:diskFull.title'));

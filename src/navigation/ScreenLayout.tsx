@@ -6,7 +6,7 @@ import {View} from 'react-native';
 import {isSheetOpenAtom} from '@/atoms/sheets';
 import {IsScreenCoveredContext} from '@/hooks/useAnnouncement';
 
-/** Hides a screen from screen readers while a sheet covers it, because TalkBack ignores `aria-modal`. */
+/** Hides a screen from screen readers while a sheet covers it, which `aria-modal` does not do on a phone. */
 export function ScreenLayout({children}: {children: ReactNode}) {
   const isFocused = useIsFocused();
   const isSheetOpen = useAtomValue(isSheetOpenAtom);

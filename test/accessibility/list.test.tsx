@@ -70,7 +70,7 @@ it('returns to the user’s position after a search', async () => {
   await pressControl(/^Richmond/);
   await screen.findByText('No toilets mapped here');
 
-  await pressControl('Go to my position');
+  await pressControl('Go to my location');
 
   expect(await screen.findByText('1 toilet nearby')).toBeOnTheScreen();
 });

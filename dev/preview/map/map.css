@@ -29,3 +29,10 @@
 .leaflet-map-pane .map-marker svg {
   z-index: auto;
 }
+
+/* Leaflet's additive blending draws white seams between scaled tiles. Overlapping tiles have none. */
+.map-view .leaflet-container img.leaflet-tile {
+  min-width: 256.5px;
+  min-height: 256.5px;
+  mix-blend-mode: normal;
+}

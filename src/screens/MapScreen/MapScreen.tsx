@@ -1,5 +1,5 @@
 import {clsx} from 'clsx';
-import {useCallback, useState} from 'react';
+import {useCallback, useEffect, useEffectEvent, useState} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -7,6 +7,7 @@ import {EmergencyButton} from '@/components/EmergencyButton';
 import {BaseMap} from '@/components/maps/BaseMap';
 import {PositionMarker} from '@/components/maps/PositionMarker';
 import {StatusBarScrim} from '@/components/maps/StatusBarScrim';
+import {QuickHideButton} from '@/components/ui/QuickHideButton';
 import {useBottomPadding} from '@/hooks/useBottomPadding';
 import {useIsScreenReaderEnabled} from '@/hooks/useIsScreenReaderEnabled';
 import {useMeasuredHeight} from '@/hooks/useMeasuredHeight';
@@ -52,6 +53,14 @@ export function MapScreen({navigation, route}: ScreenProps<'Map'>) {
   const [headerHeight, measureHeader] = useMeasuredHeight();
   const [footerHeight, measureFooter] = useMeasuredHeight();
   const [cardHeight, measureCard] = useMeasuredHeight();
+
+  // The card is measured after the selection, and could otherwise cover its pin.
+  const centerSelection = useEffectEvent(() => {
+    if (selectedRestroom) {
+      selectRestroom(selectedRestroom);
+    }
+  });
+  useEffect(() => centerSelection(), [cardHeight]);
 
   return (
     <View className="flex-1 bg-surface">
@@ -107,11 +116,14 @@ export function MapScreen({navigation, route}: ScreenProps<'Map'>) {
           />
         )}
         <View
-          className="px-4"
+          className="flex-row items-center gap-3 px-4"
           pointerEvents="box-none"
           style={{paddingBottom}}
           onLayout={measureFooter}>
-          <EmergencyButton onPress={() => navigation.navigate('Emergency')} />
+          <View className="flex-1">
+            <EmergencyButton onPress={() => navigation.navigate('Emergency')} />
+          </View>
+          {isListShown && <QuickHideButton isFloating />}
         </View>
       </View>
 

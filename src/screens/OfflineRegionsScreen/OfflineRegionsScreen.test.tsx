@@ -96,3 +96,12 @@ it('deletes a region after a lapse', async () => {
 
   expect(await screen.findByText('Take the map with you')).toBeOnTheScreen();
 });
+
+it('announces a finished download', async () => {
+  const {screenReader} = await renderAreaSelection();
+
+  await pressControl('Download');
+  await screen.findByText(/Saved today/);
+
+  expect(screenReader.announcements.at(-1)).toMatch(/Saved today$/);
+});

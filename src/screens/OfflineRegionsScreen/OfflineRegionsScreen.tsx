@@ -2,6 +2,7 @@ import {useAtomValue} from 'jotai';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {
@@ -31,6 +32,7 @@ export function OfflineRegionsScreen() {
   const regions = useAtomValue(offlineRegionsAtom).filter(
     ({id}) => !downloads.some(download => download.replacedRegionId === id),
   );
+  const [initialRegionIds] = useState(() => regions.map(({id}) => id));
   useAnnouncement(isDiskFull ? t('diskFull.title') : null);
   return (
     <Page footer={<RegionsAction />} title={t('settings:offlineRegions')}>
@@ -67,7 +69,11 @@ export function OfflineRegionsScreen() {
         <DownloadRow key={download.id} download={download} />
       ))}
       {regions.map(region => (
-        <RegionRow key={region.id} region={region} />
+        <RegionRow
+          key={region.id}
+          isNew={!initialRegionIds.includes(region.id)}
+          region={region}
+        />
       ))}
     </Page>
   );

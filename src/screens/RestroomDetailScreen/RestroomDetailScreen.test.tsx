@@ -114,3 +114,13 @@ it('says that the user’s answers are waiting, until they are sent', async () =
 
   await waitFor(() => expect(screen.queryByText(waitingMessage)).toBeNull());
 });
+
+it('lets the user record a key from a locked restroom', async () => {
+  await renderDetail({keyScheme: 'MLAK'});
+
+  await pressControl(/^MLAK, .*Key required$/);
+  await pressControl('MLAK', 'radio');
+  await pressControl('Done');
+
+  expect(await screen.findByText('Your key opens this')).toBeOnTheScreen();
+});

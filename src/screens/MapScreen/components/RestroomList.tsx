@@ -8,7 +8,6 @@ import {View} from 'react-native';
 import {coarsePositionAtom} from '@/atoms/location';
 import {needsAtom} from '@/atoms/profile';
 import {Button} from '@/components/ui/Button';
-import {QuickHideButton} from '@/components/ui/QuickHideButton';
 import type {Restroom} from '@/models/apiTypes';
 import {isInBounds} from '@/models/geometry';
 import {sortByBestMatch, sortByDistance} from '@/models/sorting';
@@ -98,9 +97,6 @@ export function RestroomList({
           )}
         />
       )}
-      <View className="absolute bottom-1 right-4">
-        <QuickHideButton isFloating />
-      </View>
     </View>
   );
 }

@@ -10,15 +10,23 @@ import {IconButton} from '@/components/ui/IconButton';
 import {LinkRow} from '@/components/ui/LinkRow';
 import {Sheet} from '@/components/ui/Sheet';
 import {Text} from '@/components/ui/Text';
+import {useAnnouncement} from '@/hooks/useAnnouncement';
 import {useFormatters} from '@/hooks/useFormatters';
 import {usePlusGate} from '@/hooks/usePlusGate';
 import {DestructiveActionSheet} from '@/modals/DestructiveActionSheet';
 import type {OfflineRegion} from '@/models/offlineRegion';
 import {deleteRegionAtom, refreshRegionAtom} from '@/offline/regionActions';
+import {joinForSpeech} from '@/utils/joinText';
 
 import {RegionRowLayout} from './RegionRowLayout';
 
-export function RegionRow({region}: {region: OfflineRegion}) {
+interface RegionRowProps {
+  region: OfflineRegion;
+  /** Its download ended while this screen was open. */
+  isNew: boolean;
+}
+
+export function RegionRow({region, isNew}: RegionRowProps) {
   const {t} = useTranslation('regions');
   const {formatAge, formatMegabytes} = useFormatters();
   const {lockedBadge, runIfSubscriber} = usePlusGate();
@@ -32,6 +40,10 @@ export function RegionRow({region}: {region: OfflineRegion}) {
     count: region.restroomCount,
     size: formatMegabytes(region.sizeBytes),
   });
+  const savedText = t('saved', {
+    age: formatAge(Date.parse(region.downloadedAt), nowMs),
+  });
+  useAnnouncement(isNew ? joinForSpeech([name, savedText]) : null);
 
   function requestRefresh() {
     setIsMenuOpen(false);
@@ -56,7 +68,7 @@ export function RegionRow({region}: {region: OfflineRegion}) {
       name={name}
       thumbnailPath={region.basemap?.thumbnailPath}>
       <Text color="muted" variant="secondary">
-        {`${summary}\n${t('saved', {age: formatAge(Date.parse(region.downloadedAt), nowMs)})}`}
+        {`${summary}\n${savedText}`}
       </Text>
       <Sheet
         isOpen={isMenuOpen}

@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
 import {Text} from '@/components/ui/Text';
-import {useIsLargeText} from '@/hooks/useIsLargeText';
+import {useIsCompactLayout} from '@/hooks/useIsCompactLayout';
 
 import {RegionThumbnail} from './RegionThumbnail';
 
@@ -19,10 +19,10 @@ export function RegionRowLayout({
   action,
   children,
 }: RegionRowLayoutProps) {
-  const isLargeText = useIsLargeText();
+  const isCompactLayout = useIsCompactLayout();
   return (
     <View className="flex-row items-center gap-3 border-b border-divider py-3.5">
-      {!isLargeText && <RegionThumbnail path={thumbnailPath} />}
+      {!isCompactLayout && <RegionThumbnail path={thumbnailPath} />}
       <View className="flex-1 gap-0.5">
         <Text weight="semibold">{name}</Text>
         {children}
