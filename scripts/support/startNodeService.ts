@@ -7,20 +7,22 @@ export interface RunningService {
   stop: () => Promise<void>;
 }
 
+export type StopProcess = (signal?: NodeJS.Signals) => Promise<void>;
+
 /** Runs Node with `nodeArguments`, and resolves with a stop function once `readyUrl` answers. */
 export async function startNodeService(
   nodeArguments: string[],
   readyUrl: string,
   options: Pick<execa.Options, 'cwd' | 'env' | 'stdout'>,
-): Promise<RunningService['stop']> {
+): Promise<StopProcess> {
   const subprocess = execa(process.execPath, nodeArguments, {
     ...options,
     stdin: 'ignore',
     stderr: 'inherit',
     reject: false,
   });
-  const stopService = async () => {
-    subprocess.kill();
+  const stopService: StopProcess = async signal => {
+    subprocess.kill(signal);
     await subprocess;
   };
 
