@@ -13,11 +13,14 @@ const LOCK_RESTROOMS_SQL = `
   ) AS locked`;
 
 // A publisher may resolve a duplicate by deleting the row that the moderator kept,
-// which would leave neither restroom on the map.
+// which would leave neither restroom on the map. merged_into_id has no index, so it is scanned once.
 const UNDO_ORPHANED_MERGES_SQL = `
-  UPDATE restrooms AS duplicate SET merged_into_id = NULL
-  FROM restrooms AS remaining
-  WHERE remaining.id = duplicate.merged_into_id AND duplicate.has_active_source
+  WITH duplicates AS MATERIALIZED (
+    SELECT id, merged_into_id FROM restrooms WHERE merged_into_id IS NOT NULL AND has_active_source
+  )
+  UPDATE restrooms SET merged_into_id = NULL
+  FROM duplicates JOIN restrooms AS remaining ON remaining.id = duplicates.merged_into_id
+  WHERE restrooms.id = duplicates.id
     AND remaining.id IN (SELECT id FROM changed_restrooms)
     AND remaining.merged_into_id IS NULL AND NOT remaining.is_hidden_by_moderator
     AND NOT EXISTS (
