@@ -75,14 +75,24 @@ describe('closed reports', () => {
     ]);
   });
 
-  it('stop counting after 30 days without another write', async () => {
-    await countConcurrentStatuses(2, () => postReport(restroomId));
+  it('ignore a report that is over 30 days old', async () => {
+    await reportClosedAt(getDateInDays(-31));
 
-    await reportClosedAt(new Date(Date.now() - 30 * DAY_MS + 1000));
+    expect(await getCellRestrooms()).toMatchObject([{closedReports: 0}]);
+  });
 
-    await expect
-      .poll(getCellRestrooms, {timeout: 10_000})
-      .toMatchObject([{closedReports: 2, reportedClosedUntil: null}]);
+  it('stop counting at their expiry without another write', async () => {
+    await countConcurrentStatuses(3, () => postReport(restroomId));
+
+    // Without the trigger the stored JSON stays as it was, as it does when time passes.
+    await pool.query(`
+      ALTER TABLE restrooms DISABLE TRIGGER USER;
+      UPDATE restrooms SET closed_report_expiries[3] = now() - interval '1 hour';
+      ALTER TABLE restrooms ENABLE TRIGGER USER`);
+
+    expect(await getCellRestrooms()).toMatchObject([
+      {closedReports: 2, reportedClosedUntil: null},
+    ]);
   });
 
   it('store one report when an id is sent 10 times at once', async () => {

@@ -9,7 +9,7 @@ type ProxyMode = 'forward' | 'disconnect' | 'ignore';
 
 const DEFAULT_POSTGRES_PORT = 5432;
 
-/** A TCP proxy to a test database. Changing its mode cuts every open connection. */
+/** A TCP proxy to a test database. Changing its mode closes every open connection. */
 export async function startDatabaseProxy(databaseUrl: string) {
   const {hostname, port} = new URL(databaseUrl);
   const sockets: Socket[] = [];
@@ -28,13 +28,17 @@ export async function startDatabaseProxy(databaseUrl: string) {
     }
   });
 
+  function closeConnections(): void {
+    sockets.splice(0).forEach(socket => socket.destroy());
+  }
+
   function setMode(nextMode: ProxyMode): void {
     mode = nextMode;
-    sockets.splice(0).forEach(socket => socket.destroy());
+    closeConnections();
   }
 
   const proxyUrl = new URL(databaseUrl);
   proxyUrl.host = (await listenOnLoopback(server)).host;
   onTestFinished(() => setMode('disconnect'));
-  return {databaseUrl: proxyUrl.href, setMode};
+  return {databaseUrl: proxyUrl.href, setMode, closeConnections};
 }

@@ -1,13 +1,10 @@
-import {mkdtemp, rm} from 'node:fs/promises';
-import {tmpdir} from 'node:os';
-import path from 'node:path';
-
 import {beforeAll, describe, expect, it} from 'vitest';
 
 import {FakeReceiptVerifier} from '../../dev/FakeReceiptVerifier.js';
 import {loadSeedIfNeeded} from '../../dev/seed/loadSeed.js';
 import {startServer} from '../../src/startServer.js';
 import {createLogRecorder} from '../support/logRecorder.js';
+import {createTemporaryDirectory} from '../support/temporaryFiles.js';
 import {createTestSettings} from '../support/testApp.js';
 import {setUpTestDatabase} from '../support/testDatabase.js';
 import {createMalformedRequests} from './malformedRequests.js';
@@ -41,7 +38,7 @@ let validExchanges: Exchange[];
 let malformedExchanges: Exchange[];
 
 beforeAll(async () => {
-  const dataDirectory = await mkdtemp(path.join(tmpdir(), 'alcove-traffic-'));
+  const dataDirectory = createTemporaryDirectory();
   await loadSeedIfNeeded(pool, dataDirectory);
   const settings = createTestSettings({
     databaseUrl,
@@ -70,10 +67,7 @@ beforeAll(async () => {
   );
   malformedExchanges = await sendRequests(malformedRequests);
 
-  return async () => {
-    await server.close();
-    await rm(dataDirectory, {recursive: true, maxRetries: 3});
-  };
+  return server.close;
 }, NO_TIMEOUT);
 
 async function sendRequests(requests: HttpRequest[]): Promise<Exchange[]> {

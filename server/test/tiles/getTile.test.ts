@@ -1,7 +1,8 @@
 import {decode} from 'fast-png';
-import {beforeAll, expect, it} from 'vitest';
+import {beforeAll, expect, it, onTestFinished} from 'vitest';
 
 import type {TileStyle} from '../../src/apiTypes.js';
+import {createPool} from '../../src/database/pool.js';
 import {MAX_QUEUED_TILES} from '../../src/tiles/tileRenderer.js';
 import {
   createArea,
@@ -17,7 +18,7 @@ import {
   startTileApp,
 } from './tileFixtures.js';
 
-const {pool} = setUpTestDatabase();
+const {pool, databaseUrl} = setUpTestDatabase();
 const EMPTY_TILE = {z: 19, x: 0, y: 0};
 
 beforeAll(async () => {
@@ -36,7 +37,7 @@ it.each<[TileStyle, string[]]>([
 ])(
   'draws a courtyard, building, park, water and road in the %s colours',
   async (style, expectedColors) => {
-    const {api} = await startTileApp(pool);
+    const {api} = startTileApp(pool);
 
     const {body} = await api.get(getTileUrl(ORIGIN_TILE, style)).expect(200);
 
@@ -47,7 +48,7 @@ it.each<[TileStyle, string[]]>([
 );
 
 it('answers with a 512 px PNG where there is no data', async () => {
-  const {api} = await startTileApp(pool);
+  const {api} = startTileApp(pool);
 
   const {body} = await api
     .get(getTileUrl(EMPTY_TILE))
@@ -57,7 +58,7 @@ it('answers with a 512 px PNG where there is no data', async () => {
 });
 
 it('stores no file for a tile without data', async () => {
-  const {api, dataDirectory} = await startTileApp(pool);
+  const {api, dataDirectory} = startTileApp(pool);
 
   await api.get(getTileUrl(EMPTY_TILE)).expect(200);
 
@@ -65,7 +66,7 @@ it('stores no file for a tile without data', async () => {
 });
 
 it('draws every zoom', async () => {
-  const {api} = await startTileApp(pool);
+  const {api} = startTileApp(pool);
 
   for (let z = 0; z <= 19; z++) {
     const scale = 2 ** (z - ORIGIN_TILE.z);
@@ -79,7 +80,7 @@ it('draws every zoom', async () => {
 });
 
 it('answers 304 to a current ETag', async () => {
-  const {api} = await startTileApp(pool);
+  const {api} = startTileApp(pool);
   const {headers} = await api.get(getTileUrl(EMPTY_TILE));
 
   await api
@@ -97,15 +98,15 @@ it.each([
   'light/2/0.5/0',
   'light/2/a/0',
 ])('answers 400 to /tiles/%s.png', async path => {
-  const {api} = await startTileApp(pool);
+  const {api} = startTileApp(pool);
 
   const {body} = await api.get(`/tiles/${path}.png`).expect(400);
 
   expect(body.code).toBe('invalid_request');
 });
 
-async function requestTileBurst(tileCount: number) {
-  const {tileService} = await startTileApp(pool);
+function requestTileBurst(tileCount: number, tilePool = pool) {
+  const {tileService} = startTileApp(tilePool);
   return Promise.allSettled(
     Array.from({length: tileCount}, (_, x) =>
       tileService.getTile('light', {...EMPTY_TILE, x}),
@@ -122,7 +123,10 @@ it('refuses tiles beyond the queue limit as unavailable', async () => {
 });
 
 it('opens at most 3 database connections during a burst', async () => {
-  await requestTileBurst(MAX_QUEUED_TILES);
+  const dedicatedPool = createPool(databaseUrl);
+  onTestFinished(() => dedicatedPool.end());
 
-  expect(pool.totalCount).toBeLessThanOrEqual(3);
+  await requestTileBurst(MAX_QUEUED_TILES, dedicatedPool);
+
+  expect(dedicatedPool.totalCount).toBeLessThanOrEqual(3);
 });

@@ -10,13 +10,9 @@ import {
   importBasemap,
   ORIGIN_TILE,
 } from '../basemap/basemapFixtures.js';
+import {createTemporaryDirectory} from '../support/temporaryFiles.js';
 import {setUpTestDatabase} from '../support/testDatabase.js';
-import {
-  createTemporaryDirectory,
-  getPixelColor,
-  listPngFiles,
-  startTileApp,
-} from './tileFixtures.js';
+import {getPixelColor, listPngFiles, startTileApp} from './tileFixtures.js';
 
 const {pool} = setUpTestDatabase();
 const PNG = Buffer.alloc(100_000);
@@ -25,7 +21,7 @@ const POLL_OPTIONS = {timeout: 20_000};
 
 async function startAppWithPark() {
   await importBasemap(pool, [createArea({leisure: 'park'}, [0, 0, 99, 99])]);
-  const {tileService, dataDirectory} = await startTileApp(pool);
+  const {tileService, dataDirectory} = startTileApp(pool);
   const getColor = async () =>
     getPixelColor(await tileService.getTile('light', ORIGIN_TILE), [50, 50]);
   return {getColor, dataDirectory};
@@ -58,7 +54,7 @@ it('serves tiles when the cache cannot be written', async () => {
 });
 
 it('deletes the files of other versions', async () => {
-  const directory = await createTemporaryDirectory();
+  const directory = createTemporaryDirectory();
   const previousCache = await openTileCache(directory, 'v1');
   await previousCache.write('a.png', PNG);
 
@@ -68,7 +64,7 @@ it('deletes the files of other versions', async () => {
 });
 
 it('caches again after its directory is deleted', async () => {
-  const directory = await createTemporaryDirectory();
+  const directory = createTemporaryDirectory();
   const cache = await openTileCache(directory, 'v1');
   await rm(directory, {recursive: true});
 
@@ -78,7 +74,7 @@ it('caches again after its directory is deleted', async () => {
 });
 
 it('deletes the least recently used file past the size limit', async () => {
-  const directory = await createTemporaryDirectory();
+  const directory = createTemporaryDirectory();
   const cache = await openTileCache(directory, 'v1', TWO_FILE_LIMIT_BYTES);
   await cache.write('a.png', PNG);
   await cache.write('b.png', PNG);
@@ -92,7 +88,7 @@ it('deletes the least recently used file past the size limit', async () => {
 });
 
 it('counts the files of an earlier run towards the size limit', async () => {
-  const directory = await createTemporaryDirectory();
+  const directory = createTemporaryDirectory();
   const previousCache = await openTileCache(directory, 'v1');
   await previousCache.write('a.png', PNG);
   const cache = await openTileCache(directory, 'v1', TWO_FILE_LIMIT_BYTES);

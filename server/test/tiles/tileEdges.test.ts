@@ -66,7 +66,7 @@ it.each<[string, number, SceneBuilder]>([
       ...createScene(column * TILE_SIZE_POINTS),
       ...createScene((REFERENCE_COLUMN + 0.5) * TILE_SIZE_POINTS),
     ]);
-    const {tileService} = await startTileApp(pool);
+    const {tileService} = startTileApp(pool);
     const getRgb = async (tileColumn: number) =>
       decodeRgb(
         await tileService.getTile('light', {

@@ -1,6 +1,4 @@
-import {mkdtemp, readdir, rm} from 'node:fs/promises';
-import {tmpdir} from 'node:os';
-import {join} from 'node:path';
+import {readdir} from 'node:fs/promises';
 
 import {convertIndexedToRgb, decode} from 'fast-png';
 import type {Pool} from 'pg';
@@ -12,17 +10,12 @@ import {PIXELS_PER_POINT, TILE_SIZE_PIXELS} from '../../src/tiles/tileGrid.js';
 import {createTileService} from '../../src/tiles/tileService.js';
 import {createTilesRouter} from '../../src/tiles/tilesRouter.js';
 import type {Point} from '../basemap/basemapFixtures.js';
+import {createTemporaryDirectory} from '../support/temporaryFiles.js';
 import {createTestApp} from '../support/testApp.js';
 
-export async function createTemporaryDirectory(): Promise<string> {
-  const directory = await mkdtemp(join(tmpdir(), 'alcove-tiles-'));
-  onTestFinished(() => rm(directory, {recursive: true, force: true}));
-  return directory;
-}
-
 /** Serves tiles and regions from an empty cache until the current test ends. */
-export async function startTileApp(pool: Pool) {
-  const dataDirectory = await createTemporaryDirectory();
+export function startTileApp(pool: Pool) {
+  const dataDirectory = createTemporaryDirectory();
   const tileService = createTileService({pool, dataDirectory});
   onTestFinished(tileService.close);
   const api = createTestApp({
