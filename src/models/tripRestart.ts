@@ -2,13 +2,17 @@ import type {Restroom} from './apiTypes';
 import {getClosedReason, MAX_CANDIDATE_COUNT} from './emergency';
 import {isAccurateFix, isStaleFix} from './fixQuality';
 import {getDistanceMeters, type PositionFix} from './geometry';
-import type {Trip} from './trip';
+import {MS_PER_MINUTE} from './localTime';
+import {selectDestinationsToRequest, type Trip} from './trip';
 
 /** A ranking made within this distance of the user still holds. */
 const MAX_ORIGIN_ERROR_METERS = 50;
 
 /** A distance or error radius must shrink to this share to justify a new destination. */
 const IMPROVEMENT_RATIO = 0.5;
+
+/** A shorter gap between fixes is a locked screen or a tunnel on the same trip. */
+const MAX_FIX_GAP_MS = 10 * MS_PER_MINUTE;
 
 /** Whether `trip` started from a stale or inaccurate position that `fix` corrects. */
 export function isBetterOrigin(
@@ -33,7 +37,35 @@ export function isFarFromOrigin(
   return getDistanceMeters(origin, position) > MAX_ORIGIN_ERROR_METERS;
 }
 
-export function selectNewCandidates(
+/** Whether the user moved while the app was suspended with `trip` open, so that its ranking is obsolete. */
+export function hasResumedElsewhere(
+  {position}: Trip,
+  fix: PositionFix,
+): boolean {
+  return (
+    fix.timestampMs - position.timestampMs >= MAX_FIX_GAP_MS &&
+    getDistanceMeters(position, fix) >
+      MAX_ORIGIN_ERROR_METERS + fix.accuracyMeters
+  );
+}
+
+/** Whether newer data has closed, locked or removed `restroom`: `candidates` omit it and include a farther one. */
+function isWithdrawn(
+  trip: Trip,
+  restroom: Restroom,
+  candidates: readonly Restroom[],
+): boolean {
+  const distanceMeters = getDistanceMeters(trip.position, restroom);
+  return (
+    restroom.id !== trip.arrivedDestinationId &&
+    candidates.every(({id}) => id !== restroom.id) &&
+    candidates.some(
+      candidate => getDistanceMeters(trip.position, candidate) > distanceMeters,
+    )
+  );
+}
+
+function selectNewCandidates(
   trip: Trip,
   candidates: readonly Restroom[],
 ): Restroom[] {
@@ -43,14 +75,23 @@ export function selectNewCandidates(
 }
 
 /**
- * Whether restrooms that loaded after `trip` started call for a new ranking. Once the
- * destination is fixed, only a much nearer restroom does, or the first open one.
+ * Whether `candidates` that loaded after `trip` started call for a new ranking. Once the destination
+ * is fixed, only its withdrawal does, a much nearer restroom, or the first open one.
  */
 export function shouldReplaceCandidates(
   trip: Trip,
-  newCandidates: readonly Restroom[],
+  candidates: readonly Restroom[],
   nowMs: number,
 ): boolean {
+  // A new ranking sends a request, so the destination of every possible profile counts.
+  const destinations = selectDestinationsToRequest(trip, 'all');
+  if (destinations.some(restroom => isWithdrawn(trip, restroom, candidates))) {
+    return true;
+  }
+  const newCandidates = selectNewCandidates(trip, candidates);
+  if (newCandidates.length === 0) {
+    return false;
+  }
   const context = {userKey: trip.preferences.userKey, nowMs};
   const hasOpen = (restrooms: readonly Restroom[]) =>
     restrooms.some(restroom => !getClosedReason(restroom, context));
@@ -66,16 +107,19 @@ export function shouldReplaceCandidates(
   );
 }
 
-/** Makes `newCandidates` available to Next nearest, after the existing ones. */
-export function appendCandidates(
+/** Takes the newer data of `candidates` without a new ranking. New ones follow the existing ones. */
+export function mergeCandidates(
   trip: Trip,
-  newCandidates: readonly Restroom[],
+  candidates: readonly Restroom[],
 ): Trip {
+  const existingCandidates = trip.candidates
+    .filter(restroom => !isWithdrawn(trip, restroom, candidates))
+    .map(restroom => candidates.find(({id}) => id === restroom.id) ?? restroom);
   return {
     ...trip,
-    candidates: [...trip.candidates, ...newCandidates].slice(
-      0,
-      MAX_CANDIDATE_COUNT,
-    ),
+    candidates: [
+      ...existingCandidates,
+      ...selectNewCandidates(trip, candidates),
+    ].slice(0, MAX_CANDIDATE_COUNT),
   };
 }

@@ -21,10 +21,10 @@ import {
   updatePreferences,
 } from '@/models/trip';
 import {
-  appendCandidates,
+  hasResumedElsewhere,
   isBetterOrigin,
   isFarFromOrigin,
-  selectNewCandidates,
+  mergeCandidates,
   shouldReplaceCandidates,
 } from '@/models/tripRestart';
 import {
@@ -39,6 +39,8 @@ import {RouteRequester} from './RouteRequester';
 export class TripController {
   /** Null until there is a position and a candidate. */
   readonly tripAtom = atom<Trip | null>(null);
+  /** Signals each stop, including that of a trip which started and stopped between two renders. */
+  readonly stopCountAtom = atom(0);
   private readonly requester: RouteRequester;
   private options: TripOptions;
   private lastRecalculatedAtMs = -Infinity;
@@ -62,14 +64,11 @@ export class TripController {
     candidates: readonly Restroom[],
     position: PositionFix,
   ): void {
-    const trip = this.getTrip();
-    const newCandidates = trip
-      ? selectNewCandidates(trip, candidates)
-      : candidates;
-    if (newCandidates.length === 0) {
+    if (candidates.length === 0) {
       return;
     }
-    if (!trip || shouldReplaceCandidates(trip, newCandidates, Date.now())) {
+    const trip = this.getTrip();
+    if (!trip || shouldReplaceCandidates(trip, candidates, Date.now())) {
       this.store.set(
         this.tripAtom,
         createTrip(trip ?? this.options, candidates, position, Date.now()),
@@ -77,7 +76,7 @@ export class TripController {
       void this.requestRanking();
       return;
     }
-    this.updateTrip(() => appendCandidates(trip, newCandidates));
+    this.updateTrip(() => mergeCandidates(trip, candidates));
     if (!this.requester.isPending) {
       this.requestSingleRoutes('missing');
     }
@@ -90,7 +89,11 @@ export class TripController {
     }
     const correctsOrigin =
       fix !== null && isBetterOrigin(trip, fix, Date.now());
-    if (!fix || (correctsOrigin && isFarFromOrigin(trip, fix))) {
+    if (
+      !fix ||
+      hasResumedElsewhere(trip, fix) ||
+      (correctsOrigin && isFarFromOrigin(trip, fix))
+    ) {
       this.stopTrip();
       return;
     }
@@ -146,6 +149,7 @@ export class TripController {
     this.requester.abortRequests();
     this.options = this.getTrip() ?? this.options;
     this.store.set(this.tripAtom, null);
+    this.store.set(this.stopCountAtom, count => count + 1);
   }
 
   private getTrip(): Trip | null {

@@ -14,15 +14,15 @@ export function useTrip(selectCandidates: SelectCandidates) {
   const isActive = useIsScreenActive();
   const [controller] = useState(() => new TripController(store));
   const trip = useAtomValue(controller.tripAtom);
-  const isAwaitingCandidates =
-    useAtomValue(positionCellAtom) !== null && trip === null;
+  const stopCount = useAtomValue(controller.stopCountAtom);
+  const hasPosition = useAtomValue(positionCellAtom) !== null;
 
   useEffect(() => {
     const position = store.get(positionAtom);
     if (position) {
       controller.offerCandidates(selectCandidates(position), position);
     }
-  }, [controller, isAwaitingCandidates, selectCandidates, store]);
+  }, [controller, hasPosition, selectCandidates, stopCount, store]);
 
   // A covered screen must not recalculate from the fixes of the screen above it.
   useEffect(() => {
