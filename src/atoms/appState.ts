@@ -18,6 +18,7 @@ isForegroundAtom.onMount = setIsForeground => {
 export const nowMsAtom = atomWithLazy(() => Date.now());
 nowMsAtom.onMount = setNowMs => {
   const updateTime = () => setNowMs(Date.now());
+  updateTime();
   const interval = setInterval(updateTime, MS_PER_MINUTE);
   const subscription = AppState.addEventListener('change', updateTime);
   return () => {

@@ -8,7 +8,6 @@ import {
 import {useMemo} from 'react';
 import {RootSiblingParent} from 'react-native-root-siblings';
 
-import {QuickHideLayer} from '@/components/discretion/QuickHideLayer';
 import {UpgradeSheet} from '@/modals/UpgradeSheet';
 import {useTheme} from '@/theme/useTheme';
 
@@ -30,7 +29,6 @@ export function AppNavigation({initialState}: {initialState?: InitialState}) {
   // After a crash, Emergency can be the only screen, with nothing to go back to.
   const openMap = () => navigationRef.resetRoot({routes: [{name: 'Map'}]});
 
-  // Quick-hide is outermost, so that it also covers sheets and toasts.
   return (
     <NavigationContainer
       ref={navigationRef}
@@ -38,15 +36,13 @@ export function AppNavigation({initialState}: {initialState?: InitialState}) {
       onUnhandledAction={initialState && openMap}
       documentTitle={{enabled: false}}
       theme={theme}>
-      <QuickHideLayer>
-        <RootSiblingParent>
-          <BottomSheetModalProvider>
-            <RootStackNavigator />
-            <UpgradeSheet />
-            <BackgroundTasks />
-          </BottomSheetModalProvider>
-        </RootSiblingParent>
-      </QuickHideLayer>
+      <RootSiblingParent>
+        <BottomSheetModalProvider>
+          <RootStackNavigator />
+          <UpgradeSheet />
+          <BackgroundTasks />
+        </BottomSheetModalProvider>
+      </RootSiblingParent>
     </NavigationContainer>
   );
 }

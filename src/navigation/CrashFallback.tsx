@@ -1,9 +1,11 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 
 import {EmergencyButton} from '@/components/EmergencyButton';
 import {Button} from '@/components/ui/Button';
 import {EmptyState} from '@/components/ui/EmptyState';
+import {QuickHideButton} from '@/components/ui/QuickHideButton';
 import {Screen} from '@/components/ui/Screen';
 import {ScreenBody} from '@/components/ui/ScreenBody';
 import {ScreenFooter} from '@/components/ui/ScreenFooter';
@@ -18,6 +20,9 @@ export function CrashFallback({
   const {t} = useTranslation('common', {keyPrefix: 'crash'});
   return (
     <Screen>
+      <View className="items-end px-1">
+        <QuickHideButton />
+      </View>
       <ScreenBody>
         <EmptyState
           icon={TriangleAlert}

@@ -1,5 +1,9 @@
+import {useSetAtom} from 'jotai';
 import {useState} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
+
+import {isUpgradeSheetOpenAtom} from '@/atoms/subscription';
+import {QuickHideLayer} from '@/components/discretion/QuickHideLayer';
 
 import {AppNavigation} from './AppNavigation';
 import {CrashFallback, type RestartRoute} from './CrashFallback';
@@ -9,15 +13,22 @@ export function RecoverableNavigation() {
   const [restartState, setRestartState] = useState<{
     routes: {name: RestartRoute}[];
   }>();
+  const setIsUpgradeSheetOpen = useSetAtom(isUpgradeSheetOpenAtom);
+
+  function restartNavigation(name: RestartRoute): void {
+    // The store outlives a crash, so the sheet would reopen over Emergency.
+    setIsUpgradeSheetOpen(false);
+    setRestartState({routes: [{name}]});
+  }
+
+  // Quick-hide is outermost, so that it also covers sheets, toasts and the fallback.
   return (
-    <ErrorBoundary
-      fallback={
-        <CrashFallback
-          onRestart={name => setRestartState({routes: [{name}]})}
-        />
-      }
-      resetKeys={[restartState]}>
-      <AppNavigation initialState={restartState} />
-    </ErrorBoundary>
+    <QuickHideLayer>
+      <ErrorBoundary
+        fallback={<CrashFallback onRestart={restartNavigation} />}
+        resetKeys={[restartState]}>
+        <AppNavigation initialState={restartState} />
+      </ErrorBoundary>
+    </QuickHideLayer>
   );
 }

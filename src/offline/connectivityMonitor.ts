@@ -54,6 +54,9 @@ export function startConnectivityMonitor(store: AppStore): Unsubscribe {
     pollTimer.reset();
   }
 
+  // After a crash, the monitor restarts on a store that can already be offline.
+  onlineManager.setOnline(store.get(isOnlineAtom));
+
   const subscriptions = [
     store.sub(isOnlineAtom, () => {
       cancelChecks();

@@ -1,5 +1,6 @@
 import {useStore} from 'jotai';
 import {useEffect, useState} from 'react';
+import {ErrorBoundary} from 'react-error-boundary';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, Pressable, View} from 'react-native';
 
@@ -24,7 +25,10 @@ export function BlankMap({onExit}: {onExit: () => void}) {
   return (
     <View className="absolute inset-0 bg-surface-tint">
       <View aria-hidden className="flex-1">
-        <BaseMap initialCamera={camera} isInteractive={false} />
+        {/* The cover is also shown after a crash, which the map may have caused. */}
+        <ErrorBoundary fallback={null}>
+          <BaseMap initialCamera={camera} isInteractive={false} />
+        </ErrorBoundary>
       </View>
       {/* Not a Touchable: feedback on a press would give the cover away. */}
       <Pressable
