@@ -45,6 +45,8 @@ function setAndroidPromptResult(status: PermissionStatus) {
 
 beforeEach(() => {
   jest.clearAllMocks();
+  jest.mocked(Linking.openSettings).mockResolvedValue();
+  jest.mocked(Linking.sendIntent).mockResolvedValue();
   jest.mocked(isLocationEnabled).mockResolvedValue(true);
   jest.mocked(check).mockResolvedValue('denied');
 });
@@ -56,6 +58,12 @@ it.each(['android', 'ios'] as const)(
     expect(await createService(platform).getAccess()).toBe('servicesOff');
   },
 );
+
+it('reports denied when the permission check fails', async () => {
+  jest.spyOn(console, 'warn').mockReturnValueOnce();
+  jest.mocked(check).mockRejectedValue(new Error('no activity'));
+  expect(await createService('android').getAccess()).toBe('denied');
+});
 
 describe('on iOS', () => {
   it.each([

@@ -55,14 +55,22 @@ export function createLocationService(): LocationService {
   });
 
   async function getAccess(): Promise<LocationAccess> {
-    return (await isLocationEnabled()) ? permission.check() : 'servicesOff';
+    try {
+      return (await isLocationEnabled())
+        ? await permission.check()
+        : 'servicesOff';
+    } catch (error) {
+      logFailure('getAccess')(error);
+      // This state offers the user another request.
+      return 'denied';
+    }
   }
 
   return {
     getAccess,
     async requestAccess() {
       // A permission is of no use until location services are on.
-      if (await isLocationEnabled()) {
+      if ((await getAccess()) !== 'servicesOff') {
         await permission.request().catch(logFailure('requestAccess'));
       }
       return getAccess();
@@ -71,10 +79,12 @@ export function createLocationService(): LocationService {
       watchFixes(fix => (fix ? onFix(fix) : onError())),
     async openSettings(access) {
       if (isAndroid && access === 'servicesOff') {
-        await Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS');
+        await Linking.sendIntent(
+          'android.settings.LOCATION_SOURCE_SETTINGS',
+        ).catch(logFailure('sendIntent'));
       } else {
         permission.clearRefusal?.();
-        await Linking.openSettings();
+        await Linking.openSettings().catch(logFailure('openSettings'));
       }
     },
   };
