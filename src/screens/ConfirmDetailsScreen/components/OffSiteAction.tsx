@@ -15,21 +15,27 @@ interface OffSiteActionProps {
 }
 
 export function OffSiteAction({restroom, status}: OffSiteActionProps) {
-  const {t} = useTranslation(['contributions', 'common']);
+  const {t} = useTranslation(['contributions', 'common', 'guidance']);
   const navigation = useNavigation();
   const {enableLocation, needsSystemSettings} = useLocationAccess();
   return match(status)
     .with('noAccess', () => (
       <Button
         label={t(
-          needsSystemSettings ? 'location.openSettings' : 'location.enable',
+          needsSystemSettings
+            ? 'guidance:location.openSettings'
+            : 'location.enable',
         )}
         onPress={() => void enableLocation()}
       />
     ))
     .with('approximate', () => (
       <Button
-        label={t('confirm.approximate.action')}
+        label={t(
+          needsSystemSettings
+            ? 'guidance:location.openSettings'
+            : 'confirm.approximate.action',
+        )}
         onPress={() => void enableLocation()}
       />
     ))
