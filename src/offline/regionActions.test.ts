@@ -14,6 +14,7 @@ import {
 } from '../../test/createTestServices';
 import {
   deleteAllRegionsAtom,
+  isDiskFullAtom,
   pauseDownloadAtom,
   refreshRegionAtom,
   resumeDownloadAtom,
@@ -90,7 +91,7 @@ it('retries a tile that fails once', async () => {
   expect(store.get(offlineRegionsAtom)).toHaveLength(1);
 });
 
-it('leaves nothing behind when the disk fills halfway', async () => {
+it('removes the download and its files when the disk fills', async () => {
   interruptSixthTile(() => {
     throw new DiskFullError('tile');
   });
@@ -99,6 +100,17 @@ it('leaves nothing behind when the disk fills halfway', async () => {
 
   expect(services.fileSystem.files.size).toBe(0);
   expect(store.get(regionDownloadsAtom)).toEqual([]);
+});
+
+it('reports a full disk when the partial files cannot be removed', async () => {
+  services.fileSystem.capacityBytes = 0;
+  jest
+    .spyOn(services.fileSystem, 'removeDirectory')
+    .mockRejectedValue(new Error('unlink failed'));
+
+  await store.set(startDownloadAtom, downloadFields);
+
+  expect(store.get(isDiskFullAtom)).toBe(true);
 });
 
 it('keeps the old region until its refresh is complete', async () => {

@@ -61,7 +61,10 @@ export const deleteRegionAtom = atom(null, async (get, set, id: string) => {
     get(regionDownloadsAtom).filter(download => download.id !== id),
   );
   await set(pauseDownloadAtom, id);
-  await get(servicesAtom).fileSystem.removeDirectory(getRegionDirectory(id));
+  // Nothing reads the files of an unlisted region, and deleteAllRegionsAtom removes any that remain.
+  await Promise.allSettled([
+    get(servicesAtom).fileSystem.removeDirectory(getRegionDirectory(id)),
+  ]);
 });
 
 export const deleteAllRegionsAtom = atom(null, async (get, set) => {
@@ -122,6 +125,8 @@ export const resumeDownloadAtom = atom(
         await set(deleteRegionAtom, id);
         set(isDiskFullAtom, true);
       }
+    } finally {
+      get(abortFunctionsAtom).delete(id);
     }
   },
 );
