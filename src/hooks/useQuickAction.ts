@@ -3,6 +3,7 @@ import {StackActions, useNavigation} from '@react-navigation/native';
 import {useSetAtom} from 'jotai';
 import {useEffect, useEffectEvent} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
 
 import {isQuickHiddenAtom} from '@/atoms/discretion';
 import {useServices} from '@/services/ServicesContext';
@@ -17,6 +18,7 @@ export function useQuickAction(): void {
   const title = t('title.emergency');
 
   const openEmergency = useEffectEvent(() => {
+    Keyboard.dismiss();
     dismissAllSheets();
     setIsQuickHidden(false);
     // An Emergency screen left open holds an old destination. Any other screen may hold an unsent form.
