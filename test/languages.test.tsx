@@ -1,12 +1,8 @@
 import {screen} from '@testing-library/react-native';
 
 import {createConfirmedRestroom} from './builders';
-import {
-  getRouteRequests,
-  openMap,
-  pressAndWait,
-  setUpFakeTimers,
-} from './guidance';
+import {openMap, pressAndWait, setUpFakeTimers} from './fakeTimers';
+import {getRouteRequests} from './guidance';
 
 const restrooms = [createConfirmedRestroom()];
 

@@ -54,7 +54,7 @@ it.each<[string, Responder]>([
   );
 });
 
-it('does not take another service’s status for a healthy backend', async () => {
+it('rejects a health response whose status is not "ok"', async () => {
   const client = await createClient([
     response => sendJson(response, {status: 'login_required'}),
   ]);
@@ -75,7 +75,7 @@ it.each<[string, Responder]>([
   await expect(client.getRestrooms(['r1r0f'])).resolves.toEqual([]);
 });
 
-it('gives up after two retries', async () => {
+it('rejects after two retries', async () => {
   const client = await createClient([
     response => sendProblem(response, 'internal_error'),
   ]);

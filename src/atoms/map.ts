@@ -16,7 +16,7 @@ export const lastCameraAtom = createPersistedAtom<Camera | null>(
   null,
 );
 
-/** Where a map opens before it knows anything better. */
+/** The camera of a map that has no position fix yet. */
 export const startCameraAtom = atom(
   get =>
     get(lastCameraAtom) ??

@@ -2,7 +2,6 @@ import type {components} from '@/generated/api';
 
 type Schemas = components['schemas'];
 
-export type AccessType = Schemas['AccessType'];
 export type AddRestroomRequest = Schemas['AddRestroomRequest'];
 export type Answer = Schemas['Answer'];
 export type Attribute = Schemas['Attribute'];
@@ -18,7 +17,6 @@ export type Hours = Schemas['Hours'];
 export type HoursRange = Schemas['HoursRange'];
 export type HoursRequest = Schemas['HoursRequest'];
 export type KeyScheme = Schemas['KeyScheme'];
-export type ListedAttributes = Schemas['ListedAttributes'];
 export type Maneuver = Schemas['Maneuver'];
 export type Place = Schemas['Place'];
 export type PlaceType = Schemas['PlaceType'];

@@ -17,7 +17,12 @@ export function getRestroomCell({geohash}: Restroom): string {
   return geohash.slice(0, CELL_GEOHASH_LENGTH);
 }
 
-function getCellCenters(minDegrees: number, maxDegrees: number): number[] {
+export function getCellCenter(cell: string): Coordinates {
+  const {latitude, longitude} = ngeohash.decode(cell);
+  return {lat: latitude, lng: longitude};
+}
+
+function getCenterDegrees(minDegrees: number, maxDegrees: number): number[] {
   const firstIndex = Math.floor(minDegrees / CELL_SIZE_DEGREES);
   const lastIndex = Math.floor(maxDegrees / CELL_SIZE_DEGREES);
   return Array.from(
@@ -32,8 +37,8 @@ export function getCellsInBounds(
   maxCellCount: number,
 ): string[] | null {
   const crossesAntimeridian = east < west;
-  const lats = getCellCenters(south, north);
-  const lngs = getCellCenters(west, crossesAntimeridian ? east + 360 : east);
+  const lats = getCenterDegrees(south, north);
+  const lngs = getCenterDegrees(west, crossesAntimeridian ? east + 360 : east);
   if (lats.length * lngs.length > maxCellCount) {
     return null;
   }

@@ -8,7 +8,7 @@ import {
   parseMinuteOfDay,
 } from './localTime';
 
-export type OpenStatus =
+type OpenStatus =
   | {kind: 'unknown'; isOpen: null}
   | {kind: 'daylight'; isOpen: boolean}
   | {kind: 'openAllDay'; isOpen: true}

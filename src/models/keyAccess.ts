@@ -8,7 +8,7 @@ export const KEY_SCHEMES: readonly KeyScheme[] = [
   'Eurokey',
 ];
 
-export type KeyStatus = 'notNeeded' | 'userKeyOpens' | 'keyRequired';
+type KeyStatus = 'notNeeded' | 'userKeyOpens' | 'keyRequired';
 
 /** The key that the door needs at `nowMs`. An after-hours key counts only while known hours say closed. */
 export function getRequiredKey(restroom: Restroom, nowMs: number): KeyScheme {

@@ -11,7 +11,7 @@ it.each([
   ['one emoji', '🚻', false],
   ['80 emoji', '🚻'.repeat(80), true],
   ['81 characters', 'a'.repeat(81), false],
-])('judges a name of %s', (_, name, expected) => {
+])('validates a name of %s', (_, name, expected) => {
   expect(isValidName(name)).toBe(expected);
 });
 

@@ -7,7 +7,7 @@ export const REGIONS_DIRECTORY = 'regions';
 
 const THUMBNAIL_ZOOM = 15;
 
-export interface RegionArea {
+interface RegionArea {
   name: string | null;
   bbox: Bounds;
   cells: string[];

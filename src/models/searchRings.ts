@@ -1,9 +1,9 @@
 import {lengthToDegrees} from '@turf/helpers';
-import ngeohash from 'ngeohash';
 
 import type {Coordinates} from './apiTypes';
 import {
   CELL_SIZE_DEGREES,
+  getCellCenter,
   getCellsInBounds,
   getSurroundingCells,
 } from './cells';
@@ -17,11 +17,6 @@ const OUTER_RING_RADII_METERS = [10_000, 25_000, MAX_SEARCH_RADIUS_METERS];
 const MAX_RING_CELL_COUNT = 4096;
 
 export const LAST_RING_INDEX = OUTER_RING_RADII_METERS.length;
-
-function getCellCenter(cell: string): Coordinates {
-  const {latitude, longitude} = ngeohash.decode(cell);
-  return {lat: latitude, lng: longitude};
-}
 
 function getCellWidthMeters({lat, lng}: Coordinates): number {
   return getDistanceMeters({lat, lng}, {lat, lng: lng + CELL_SIZE_DEGREES});

@@ -169,7 +169,7 @@ describe('with a purchase that the server has not verified', () => {
     expect(getAcceptedIds()).toEqual([edit.id]);
   });
 
-  it('gives an hours edit up after three days without the store', async () => {
+  it('records an hours edit as refused after a 72 h store outage', async () => {
     apiClient.network.setFault('service_unavailable', 'verifyEntitlement');
     await queue.enqueue(createHoursEdit(restroom.id));
 

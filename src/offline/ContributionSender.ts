@@ -30,7 +30,7 @@ const UNVERIFIED_EDIT_RETENTION_HOURS = 72;
 
 export type SendStatus = 'idle' | 'sending' | 'waitingToRetry';
 
-export interface SenderDependencies {
+interface SenderDependencies {
   apiClient: ApiClient;
   getInstallId: () => string;
   getState: () => ContributionState;

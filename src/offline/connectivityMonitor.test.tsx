@@ -8,7 +8,7 @@ import {
   openConfirmDetails,
 } from '../../test/contributionForms';
 import {createTestServices} from '../../test/createTestServices';
-import {advanceTime, openMap, setUpFakeTimers} from '../../test/guidance';
+import {advanceTime, openMap, setUpFakeTimers} from '../../test/fakeTimers';
 import {launchApp} from '../../test/renderApp';
 import {setAirplaneMode} from '../../test/setAirplaneMode';
 

@@ -7,7 +7,7 @@ import {
   openConfirmDetails,
   submitRestroom,
 } from '../contributionForms';
-import {setUpFakeTimers} from '../guidance';
+import {setUpFakeTimers} from '../fakeTimers';
 import {pressControl, renderApp} from '../renderApp';
 import {setAirplaneMode} from '../setAirplaneMode';
 

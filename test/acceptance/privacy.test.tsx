@@ -9,7 +9,12 @@ import {
   offsetPosition,
 } from '../builders';
 import type {TestServices} from '../createTestServices';
-import {advanceTime, openMap, pressAndWait, setUpFakeTimers} from '../guidance';
+import {
+  advanceTime,
+  openMap,
+  pressAndWait,
+  setUpFakeTimers,
+} from '../fakeTimers';
 import {openDetail} from '../renderApp';
 
 const PROFILE_PATTERN = new RegExp(

@@ -31,9 +31,10 @@ export function createRevealingRestroom(
       entranceInstructions: 'The loo is past the urinals',
       hoursNote: 'Restroom stalls close at dusk',
       sourceName: 'National Public Toilet Map',
+      // Open at every minute, so that no test depends on the clock, but editable day by day.
       hours: createWeeklyHours(
         [0, 1, 2, 3, 4, 5, 6].map(day =>
-          createHoursRange(day, '00:00', '23:59'),
+          createHoursRange(day, '06:00', '06:00', true),
         ),
       ),
       roomType: 'accessible',

@@ -4,7 +4,8 @@ import type {RootStackParams} from '@/navigation/types';
 
 import {offsetPosition} from '../builders';
 import {enterText} from '../contributionForms';
-import {reportFix, setUpFakeTimers} from '../guidance';
+import {setUpFakeTimers} from '../fakeTimers';
+import {reportFix} from '../guidance';
 import {findRevealingText} from './findRevealingText';
 import {
   CLOSED_AND_INACCESSIBLE,

@@ -1,5 +1,5 @@
 import {enterText} from '../contributionForms';
-import {setUpFakeTimers} from '../guidance';
+import {setUpFakeTimers} from '../fakeTimers';
 import {findRevealingText} from './findRevealingText';
 import {createRevealingRestroom, RESTROOM} from './fixtures';
 import {OPEN_DETAIL, runVisit, SUBMIT_RESTROOM, type Visit} from './visits';

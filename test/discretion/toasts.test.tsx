@@ -1,4 +1,4 @@
-import {setUpFakeTimers} from '../guidance';
+import {setUpFakeTimers} from '../fakeTimers';
 import {findRevealingText} from './findRevealingText';
 import {REFUSED_CONTRIBUTIONS} from './fixtures';
 import {

@@ -2,7 +2,7 @@ import {screen} from '@testing-library/react-native';
 
 import {submitRestroom} from '../contributionForms';
 import type {TestOptions, TestServices} from '../createTestServices';
-import {advanceTime, openMap, pressAndWait} from '../guidance';
+import {advanceTime, openMap, pressAndWait} from '../fakeTimers';
 import {setAirplaneMode} from '../setAirplaneMode';
 import {SOCIAL_DISCRETION_OPTIONS} from './fixtures';
 

@@ -1,21 +1,9 @@
-import ngeohash from 'ngeohash';
-
-import type {
-  Coordinates,
-  Place,
-  Region,
-  Restroom,
-  TileCoordinate,
-} from '@/models/apiTypes';
+import type {Place, Region, Restroom, TileCoordinate} from '@/models/apiTypes';
+import {getCellCenter} from '@/models/cells';
 import {sortByDistance} from '@/models/sorting';
 
 const TILE_ZOOMS = [12, 13, 14, 15, 16];
 const TILE_SIZE_BYTES = 30_000;
-
-function getCellCenter(geohash: string): Coordinates {
-  const {latitude, longitude} = ngeohash.decode(geohash);
-  return {lat: latitude, lng: longitude};
-}
 
 /** The tiles are distinct, one for each cell and zoom, but do not lie under the cells. */
 export function createFakeRegion(

@@ -1,11 +1,6 @@
+import {pressAndWait, setUpFakeTimers} from '../../../test/fakeTimers';
 import {ARCADE, type GridPoint} from '../../../test/gridPositions';
-import {
-  pressAndWait,
-  replayTrace,
-  reportFix,
-  setUpFakeTimers,
-  startEmergency,
-} from '../../../test/guidance';
+import {replayTrace, reportFix, startEmergency} from '../../../test/guidance';
 
 setUpFakeTimers();
 

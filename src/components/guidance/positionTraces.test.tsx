@@ -2,15 +2,17 @@ import {screen} from '@testing-library/react-native';
 
 import {toCoordinates} from '@/models/geometry';
 
-import {ARCADE, getGridPosition, MARKET} from '../../../test/gridPositions';
 import {
   advanceTime,
+  pressAndWait,
+  setUpFakeTimers,
+} from '../../../test/fakeTimers';
+import {ARCADE, getGridPosition, MARKET} from '../../../test/gridPositions';
+import {
   getRouteRequests,
   getSlatePin,
-  pressAndWait,
   replayTrace,
   reportFix,
-  setUpFakeTimers,
   startEmergency,
 } from '../../../test/guidance';
 import {setAirplaneMode} from '../../../test/setAirplaneMode';
@@ -46,7 +48,7 @@ describe('following the route', () => {
 });
 
 describe('GPS jitter', () => {
-  it('causes no recalculation when single fixes stray', async () => {
+  it('causes no recalculation when single fixes are off the route', async () => {
     const services = await startTrip();
 
     await replayTrace(services, [
@@ -61,7 +63,7 @@ describe('GPS jitter', () => {
     expect(getRouteRequests(services)).toHaveLength(1);
   });
 
-  it('causes no recalculation when inaccurate fixes stray', async () => {
+  it('causes no recalculation when inaccurate fixes are off the route', async () => {
     const services = await startTrip();
 
     await replayTrace(

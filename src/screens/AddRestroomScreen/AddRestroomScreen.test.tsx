@@ -11,7 +11,7 @@ import {
   submitRestroom,
 } from '../../../test/contributionForms';
 import type {TestOptions} from '../../../test/createTestServices';
-import {advanceTime, openMap, setUpFakeTimers} from '../../../test/guidance';
+import {advanceTime, openMap, setUpFakeTimers} from '../../../test/fakeTimers';
 import {pressControl} from '../../../test/renderApp';
 import {setAirplaneMode} from '../../../test/setAirplaneMode';
 
@@ -95,7 +95,7 @@ describe('the pin', () => {
     expect(getRequests()).toMatchObject([USER_POSITION]);
   });
 
-  it('stays put while the user walks on', async () => {
+  it('does not follow later fixes', async () => {
     const {getRequests, location} = await openForm();
 
     act(() => location.setPosition(OTHER_POSITION));

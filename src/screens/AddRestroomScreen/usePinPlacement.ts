@@ -8,15 +8,13 @@ import {
 } from 'react';
 
 import {positionAtom} from '@/atoms/location';
-import {lastCameraAtom} from '@/atoms/map';
+import {startCameraAtom} from '@/atoms/map';
 import {useLocationAccess} from '@/hooks/useLocationAccess';
 import {usePositionWatch} from '@/hooks/usePositionWatch';
 import type {Coordinates} from '@/models/apiTypes';
-import {getCountryCamera} from '@/models/camera';
 import {type Camera, toCoordinates, type Viewport} from '@/models/geometry';
 import {canLocateUser} from '@/models/proximity';
 import type {MapHandle} from '@/services/nativeViews';
-import {useServices} from '@/services/ServicesContext';
 
 const PIN_ZOOM = 17;
 
@@ -25,13 +23,11 @@ const MIN_PIN_ZOOM = 14;
 
 function useInitialCamera(position: Coordinates | null): Camera {
   const store = useStore();
-  const {device} = useServices();
   const [camera] = useState(() => {
     const center = position ?? store.get(positionAtom);
     return center
       ? {center: toCoordinates(center), zoom: PIN_ZOOM}
-      : (store.get(lastCameraAtom) ??
-          getCountryCamera(device.getCountryCode()));
+      : store.get(startCameraAtom);
   });
   return camera;
 }

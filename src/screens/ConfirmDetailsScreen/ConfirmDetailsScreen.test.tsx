@@ -10,7 +10,7 @@ import {
   openConfirmDetails,
 } from '../../../test/contributionForms';
 import type {TestOptions} from '../../../test/createTestServices';
-import {advanceTime, openMap, setUpFakeTimers} from '../../../test/guidance';
+import {advanceTime, openMap, setUpFakeTimers} from '../../../test/fakeTimers';
 import {pressControl} from '../../../test/renderApp';
 import {setAirplaneMode} from '../../../test/setAirplaneMode';
 
@@ -57,6 +57,20 @@ describe('the on-site check', () => {
     await advanceTime(10_000);
 
     expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+  });
+
+  it('offers Settings when the prompt leaves the location approximate', async () => {
+    const approximateFix = {...USER_POSITION, accuracyMeters: 2000};
+    const {location} = await openForm({
+      locationAccess: 'approximate',
+      position: approximateFix,
+    });
+    location.promptAnswer = 'approximate';
+
+    await pressControl('Use precise location');
+    await pressControl('Open Settings');
+
+    expect(location.settingsOpenCount).toBe(1);
   });
 
   it('asks for location access, and continues once it is granted', async () => {

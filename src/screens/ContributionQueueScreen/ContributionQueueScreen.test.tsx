@@ -16,7 +16,7 @@ import {
   openMap,
   pressAndWait,
   setUpFakeTimers,
-} from '../../../test/guidance';
+} from '../../../test/fakeTimers';
 import {launchApp} from '../../../test/renderApp';
 
 const NOT_FOUND_REASON = /^This \w+ isn’t on the map\.$/;

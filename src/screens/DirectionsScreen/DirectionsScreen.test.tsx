@@ -2,14 +2,13 @@ import {act, screen} from '@testing-library/react-native';
 
 import type {Attribute} from '@/models/apiTypes';
 
+import {pressAndWait, setUpFakeTimers} from '../../../test/fakeTimers';
 import {getGridPosition} from '../../../test/gridPositions';
 import {
   getRouteRequests,
   openArcadeDetail,
-  pressAndWait,
   replayTrace,
   reportFix,
-  setUpFakeTimers,
 } from '../../../test/guidance';
 
 setUpFakeTimers();
@@ -60,6 +59,21 @@ it('does not recalculate while Emergency covers it', async () => {
   ]);
 
   expect(getRouteRequests(services)).toHaveLength(earlierRequestCount + 1);
+});
+
+it('restarts when a better fix arrives before the first trip is rendered', async () => {
+  const services = await openArcadeDetail();
+  await reportFix(services, 0, 0, {accuracyMeters: 400});
+  jest
+    .spyOn(services.apiClient, 'getRoutes')
+    .mockImplementationOnce(async () => {
+      services.location.setPosition(getGridPosition(100, 0));
+      return [];
+    });
+
+  await pressAndWait('Navigate');
+
+  expect(screen.getByText(FIRST_TURN)).toBeOnTheScreen();
 });
 
 describe('the camera', () => {

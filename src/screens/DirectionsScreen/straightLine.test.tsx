@@ -1,13 +1,12 @@
 import {act, screen} from '@testing-library/react-native';
 
 import {createFakeRoutes} from '../../../dev/fakes/api/createFakeRoutes';
+import {pressAndWait, setUpFakeTimers} from '../../../test/fakeTimers';
 import {getGridPosition} from '../../../test/gridPositions';
 import {
   getRouteRequests,
   openArcadeDetail,
-  pressAndWait,
   replayTrace,
-  setUpFakeTimers,
 } from '../../../test/guidance';
 import {setAirplaneMode} from '../../../test/setAirplaneMode';
 

@@ -14,7 +14,7 @@ import {
   openMap,
   pressAndWait,
   setUpFakeTimers,
-} from '../../../test/guidance';
+} from '../../../test/fakeTimers';
 import {openDetail} from '../../../test/renderApp';
 import {setAirplaneMode} from '../../../test/setAirplaneMode';
 

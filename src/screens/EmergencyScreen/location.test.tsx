@@ -1,14 +1,16 @@
 import {act, screen} from '@testing-library/react-native';
 
-import {ARCADE, MARKET} from '../../../test/gridPositions';
 import {
   advanceTime,
-  getRouteRequests,
-  getSlatePin,
   openMap,
   pressAndWait,
-  reportFix,
   setUpFakeTimers,
+} from '../../../test/fakeTimers';
+import {ARCADE, MARKET} from '../../../test/gridPositions';
+import {
+  getRouteRequests,
+  getSlatePin,
+  reportFix,
   startEmergency,
 } from '../../../test/guidance';
 

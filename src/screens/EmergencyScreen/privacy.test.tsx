@@ -3,13 +3,9 @@ import {screen} from '@testing-library/react-native';
 import type {Profile} from '@/atoms/profile';
 
 import {createTally} from '../../../test/builders';
+import {openMap, pressAndWait, setUpFakeTimers} from '../../../test/fakeTimers';
 import {ARCADE, createRestroomAt, MARKET} from '../../../test/gridPositions';
-import {
-  openMap,
-  pressAndWait,
-  reportFix,
-  setUpFakeTimers,
-} from '../../../test/guidance';
+import {reportFix} from '../../../test/guidance';
 
 setUpFakeTimers();
 

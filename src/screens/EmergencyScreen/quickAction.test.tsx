@@ -4,16 +4,14 @@ import {
   createTestServices,
   type TestOptions,
 } from '../../../test/createTestServices';
-import {ARCADE, MARKET} from '../../../test/gridPositions';
 import {
   advanceTime,
-  getSlatePin,
   openMap,
   pressAndWait,
-  reportFix,
   setUpFakeTimers,
-  startEmergency,
-} from '../../../test/guidance';
+} from '../../../test/fakeTimers';
+import {ARCADE, MARKET} from '../../../test/gridPositions';
+import {getSlatePin, reportFix, startEmergency} from '../../../test/guidance';
 import {launchApp} from '../../../test/renderApp';
 
 setUpFakeTimers();
@@ -63,7 +61,7 @@ describe('on a cold start before first run', () => {
   });
 });
 
-it('chooses afresh when Emergency was left open', async () => {
+it('selects a new destination when Emergency was left open', async () => {
   const services = await startEmergency({restrooms: [ARCADE, MARKET]});
   await reportFix(services, -300, 100);
 

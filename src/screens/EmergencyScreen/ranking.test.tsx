@@ -3,14 +3,16 @@ import {screen} from '@testing-library/react-native';
 import {toCoordinates} from '@/models/geometry';
 
 import {USER_POSITION} from '../../../test/builders';
-import {ARCADE, createRestroomAt, MARKET} from '../../../test/gridPositions';
 import {
   advanceTime,
-  getRouteRequests,
-  getSlatePin,
   openMap,
   pressAndWait,
   setUpFakeTimers,
+} from '../../../test/fakeTimers';
+import {ARCADE, createRestroomAt, MARKET} from '../../../test/gridPositions';
+import {
+  getRouteRequests,
+  getSlatePin,
   startEmergency,
 } from '../../../test/guidance';
 

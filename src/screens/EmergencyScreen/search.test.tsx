@@ -3,14 +3,13 @@ import {screen} from '@testing-library/react-native';
 import type {Restroom} from '@/models/apiTypes';
 
 import {createTestServices} from '../../../test/createTestServices';
-import {ARCADE, createRestroomAt, MARKET} from '../../../test/gridPositions';
 import {
   advanceTime,
-  getSlatePin,
   pressAndWait,
   setUpFakeTimers,
-  startEmergency,
-} from '../../../test/guidance';
+} from '../../../test/fakeTimers';
+import {ARCADE, createRestroomAt, MARKET} from '../../../test/gridPositions';
+import {getSlatePin, startEmergency} from '../../../test/guidance';
 import {launchApp, pressControl} from '../../../test/renderApp';
 import {setAirplaneMode} from '../../../test/setAirplaneMode';
 
@@ -72,6 +71,19 @@ describe('with the server hanging', () => {
       expect(getSlatePin(expectedName)).toBeOnTheScreen();
     },
   );
+});
+
+it('leaves a saved destination that the server then says is reported closed', async () => {
+  const {apiClient} = await startWithHangingServer(
+    [ARCADE, MARKET],
+    [{...ARCADE, reportedClosedUntil: '2999-01-01T00:00:00Z'}, MARKET],
+  );
+  await advanceTime(4000);
+
+  apiClient.network.setFault(null);
+  await advanceTime();
+
+  expect(getSlatePin('Market Lane')).toBeOnTheScreen();
 });
 
 it('requests no more cells when an open restroom is near', async () => {

@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
 import {createRestroom} from '../../../test/builders';
-import {setUpFakeTimers} from '../../../test/guidance';
+import {setUpFakeTimers} from '../../../test/fakeTimers';
 import {openDetail, pressControl, renderApp} from '../../../test/renderApp';
 
 setUpFakeTimers();
