@@ -1,10 +1,10 @@
-import {createViewport} from '../../test/createViewport';
 import {
-  USER_POSITION,
   createConfirmedRestroom,
   createRestroom,
   offsetPosition,
+  USER_POSITION,
 } from '../../test/builders';
+import {createViewport} from '../../test/createViewport';
 import type {Restroom} from './apiTypes';
 import {
   type ClusterItem,

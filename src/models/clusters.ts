@@ -14,7 +14,7 @@ const WORLD_BOUNDS: Bounds = [-180, -90, 180, 90];
 /** Restrooms that still overlap at this zoom are too close to separate on the map. */
 export const MAX_CLUSTER_ZOOM = 19;
 
-export interface PinItem {
+interface PinItem {
   kind: 'pin';
   restroom: Restroom;
   level: ConfidenceLevel;
@@ -25,19 +25,19 @@ export interface ClusterItem {
   /** The id of its first restroom, so that its marker stays mounted when other cells load. */
   id: string;
   coordinates: Coordinates;
-  restrooms: Restroom[];
   restroomCount: number;
   greenCount: number;
+  getRestrooms: () => Restroom[];
 }
 
-/** The clusters of one zoom level. */
-type ClusterLayer = Supercluster<
-  PinItem,
-  Pick<ClusterItem, 'kind' | 'id' | 'restrooms' | 'greenCount'>
->;
+/** A cluster has its first point's `restroom`, and the sum of `greenCount`. */
+type PointProperties = {restroom: Restroom; greenCount: number};
 
-/** Clusters only the zoom levels and cells that are shown, since clustering them all takes several frames. */
-export interface ClusterIndex {
+/** The clusters of one zoom level, and the coarser ones that follow from them. */
+type ClusterLayer = Supercluster<PointProperties, PointProperties>;
+
+/** Clusters only the cells on screen, and no deeper than the map's zoom, to keep a pan within its frame. */
+interface ClusterIndex {
   restrooms: readonly Restroom[];
   needs: readonly Attribute[];
   latestLayerByZoom: Map<number, {boundsKey: string; layer: ClusterLayer}>;
@@ -58,16 +58,8 @@ function createLayer(
   const layer: ClusterLayer = new Supercluster({
     radius: CLUSTER_RADIUS_PT,
     extent: TILE_SIZE_PT,
-    minZoom: zoom,
     maxZoom: zoom,
-    map: ({restroom, level}) => ({
-      kind: 'cluster',
-      id: restroom.id,
-      restrooms: [restroom],
-      greenCount: Number(level === 'green'),
-    }),
     reduce: (total, added) => {
-      total.restrooms.push(...added.restrooms);
       total.greenCount += added.greenCount;
     },
   });
@@ -76,9 +68,8 @@ function createLayer(
       type: 'Feature',
       geometry: {type: 'Point', coordinates: toLngLat(restroom)},
       properties: {
-        kind: 'pin',
         restroom,
-        level: getConfidenceLevel(restroom, needs),
+        greenCount: Number(getConfidenceLevel(restroom, needs) === 'green'),
       },
     })),
   );
@@ -107,30 +98,32 @@ function getLayer(
 
 export function getMapItems(
   index: ClusterIndex,
-  viewport: Viewport,
+  {bounds, zoom}: Viewport,
 ): Array<PinItem | ClusterItem> {
-  const {bounds} = viewport;
-  const zoom = Math.min(
-    Math.max(Math.round(viewport.zoom), 0),
-    MAX_CLUSTER_ZOOM,
-  );
-  const features = getLayer(index, bounds, zoom).getClusters(bounds, zoom);
-  if (features.length > MAX_ITEM_COUNT && zoom > 0) {
-    return getMapItems(index, {...viewport, zoom: zoom - 1});
+  let clusterZoom = Math.min(Math.max(Math.round(zoom), 0), MAX_CLUSTER_ZOOM);
+  const layer = getLayer(index, bounds, clusterZoom);
+  let features = layer.getClusters(bounds, clusterZoom);
+  while (features.length > MAX_ITEM_COUNT && clusterZoom > 0) {
+    clusterZoom -= 1;
+    features = layer.getClusters(bounds, clusterZoom);
   }
   return features.map(({geometry, properties}) => {
-    if (properties.kind === 'pin') {
-      return properties;
+    const {restroom, greenCount} = properties;
+    if (!('cluster_id' in properties)) {
+      const level = getConfidenceLevel(restroom, index.needs);
+      return {kind: 'pin', restroom, level};
     }
-    const {id, restrooms, greenCount} = properties;
     const [lng = 0, lat = 0] = geometry.coordinates;
     return {
       kind: 'cluster',
-      id,
+      id: restroom.id,
       coordinates: {lat, lng},
-      restrooms,
-      restroomCount: restrooms.length,
+      restroomCount: properties.point_count,
       greenCount,
+      getRestrooms: () =>
+        layer
+          .getLeaves(properties.cluster_id, Infinity)
+          .map(leaf => leaf.properties.restroom),
     };
   });
 }
@@ -144,7 +137,7 @@ export function getExpansionZoom(
   if (zoom > MAX_CLUSTER_ZOOM) {
     return Infinity;
   }
-  const layer = createLayer(cluster.restrooms, [], zoom);
+  const layer = createLayer(cluster.getRestrooms(), [], zoom);
   return layer.getClusters(WORLD_BOUNDS, zoom).length > 1
     ? zoom
     : getExpansionZoom(cluster, zoom);

@@ -26,7 +26,7 @@ const restroomCacheSchema = v.object({
   loadedAtMsByCell: v.record(v.string(), v.number()),
 });
 
-export type RestroomCache = v.InferOutput<typeof restroomCacheSchema>;
+type RestroomCache = v.InferOutput<typeof restroomCacheSchema>;
 
 export const restroomCacheAtom = createPersistedAtom(
   'restroomCache',

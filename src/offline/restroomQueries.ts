@@ -62,13 +62,6 @@ export function getServerCellQuery(loader: CellLoader, cell: string) {
   });
 }
 
-/** The cells that a screen has recently shown, whether or not the server answered. */
-export function getRequestedCells(queryClient: QueryClient): string[] {
-  return queryClient
-    .getQueriesData({queryKey: [SERVER_CELL_KEY]})
-    .map(([[, cell]]) => String(cell));
-}
-
 export function retryFailedCells(queryClient: QueryClient): Promise<void> {
   return queryClient.refetchQueries({
     queryKey: [SERVER_CELL_KEY],

@@ -1,14 +1,12 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useQueryClient} from '@tanstack/react-query';
 import {useAtomValue, useSetAtom} from 'jotai';
-import {useEffect, useMemo} from 'react';
+import {useEffect, useMemo, useState} from 'react';
 
 import {positionCellAtom} from '@/atoms/location';
 import {useRestroomsInCells} from '@/hooks/useRestroomsInCells';
 import {getCellsInBounds, getSurroundingCells} from '@/models/cells';
 import type {Viewport} from '@/models/geometry';
 import {cacheViewedRestroomsAtom} from '@/offline/restroomCache';
-import {getRequestedCells} from '@/offline/restroomQueries';
 
 const MAX_VISIBLE_CELL_COUNT = 24;
 
@@ -18,13 +16,16 @@ const CACHE_WRITE_DELAY_MS = 400;
 /** Loads the visible cells, and those around the user so that Emergency need not wait for them. */
 export function useMapRestrooms(viewport: Viewport | null) {
   const isFocused = useIsFocused();
-  const queryClient = useQueryClient();
   const cacheViewedRestrooms = useSetAtom(cacheViewedRestroomsAtom);
   const positionCell = useAtomValue(positionCellAtom);
   const visibleCells = viewport
     ? getCellsInBounds(viewport.bounds, MAX_VISIBLE_CELL_COUNT)
     : [];
-  const shownCells = visibleCells ?? getRequestedCells(queryClient);
+  // Zoomed out too far to load, the map keeps the cells that it last showed.
+  const [shownCells, setShownCells] = useState<string[]>([]);
+  if (visibleCells && visibleCells.join() !== shownCells.join()) {
+    setShownCells(visibleCells);
+  }
   const nearbyCells = positionCell ? getSurroundingCells(positionCell) : [];
 
   // A pan within the same cells keeps `cells`, and so the cluster index.

@@ -48,7 +48,7 @@ export function RestroomMarkers({
   function expandCluster(cluster: ClusterItem) {
     const zoom = getExpansionZoom(cluster, viewport.zoom);
     if (zoom > maxZoom) {
-      onSelectStack(cluster.restrooms);
+      onSelectStack(cluster.getRestrooms());
     } else {
       onZoom({center: cluster.coordinates, zoom});
     }
