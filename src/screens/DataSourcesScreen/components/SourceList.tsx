@@ -22,6 +22,7 @@ export function SourceList() {
   const nowMs = useAtomValue(nowMsAtom);
   const {
     data: sources,
+    errorUpdateCount,
     isLoading,
     refetch,
   } = useQuery({
@@ -30,7 +31,8 @@ export function SourceList() {
     networkMode: 'offlineFirst',
   });
 
-  if (isLoading) {
+  // An automatic retry must not replace the error with the skeleton.
+  if (isLoading && errorUpdateCount === 0) {
     return <SkeletonRows rowCount={3} />;
   }
   if (!sources) {
@@ -40,6 +42,7 @@ export function SourceList() {
         message={t('sources.error.message')}
         title={t('sources.error.title')}>
         <Button
+          isLoading={isLoading}
           label={t('common:retry')}
           variant="secondary"
           onPress={refetch}

@@ -27,7 +27,8 @@ export function SearchResults({query, onClear, onSelect}: SearchResultsProps) {
   const isOnline = useAtomValue(isOnlineAtom);
   const {
     data: places,
-    isError,
+    errorUpdateCount,
+    isFetching,
     isPlaceholderData,
     refetch,
   } = usePlaceSearch(query);
@@ -35,7 +36,8 @@ export function SearchResults({query, onClear, onSelect}: SearchResultsProps) {
     places?.length ? t('resultCount', {count: places.length}) : null,
   );
 
-  if (!isOnline && (!places || isPlaceholderData)) {
+  const isUnanswered = !places || isPlaceholderData;
+  if (!isOnline && isUnanswered) {
     return (
       <EmptyState
         icon={WifiOff}
@@ -49,13 +51,15 @@ export function SearchResults({query, onClear, onSelect}: SearchResultsProps) {
       </EmptyState>
     );
   }
-  if (isError) {
+  // Unlike `isError`, the count outlasts an automatic retry.
+  if (errorUpdateCount > 0 && isUnanswered) {
     return (
       <EmptyState
         icon={CloudAlert}
         message={t('error.message')}
         title={t('error.title')}>
         <Button
+          isLoading={isFetching}
           label={t('common:retry')}
           variant="secondary"
           onPress={refetch}

@@ -24,7 +24,7 @@ export function AreaSummary({bounds}: {bounds: Bounds}) {
   const isOnline = useAtomValue(isOnlineAtom);
   const startDownload = useSetAtom(startDownloadAtom);
   const cells = getCellsInBounds(bounds, MAX_REGION_CELL_COUNT);
-  const {data: region, isError} = useQuery({
+  const {data: region, errorUpdateCount} = useQuery({
     queryKey: ['region', cells],
     queryFn: cells
       ? ({signal}) => apiClient.getRegion(cells, signal)
@@ -45,7 +45,7 @@ export function AreaSummary({bounds}: {bounds: Bounds}) {
       return describeState(isOnline ? 'tooLarge' : 'offline');
     }
     if (!region) {
-      return describeState(isError ? 'error' : 'loading');
+      return describeState(errorUpdateCount > 0 ? 'error' : 'loading');
     }
     return {
       title: region.name ?? t('unnamed'),
