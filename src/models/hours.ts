@@ -2,9 +2,9 @@ import {getPosition} from 'suncalc';
 
 import type {HoursRange, Restroom} from './apiTypes';
 import {
+  getMinuteOfWeek,
   MINUTES_PER_DAY,
   MINUTES_PER_WEEK,
-  getMinuteOfWeek,
   parseMinuteOfDay,
 } from './localTime';
 
