@@ -18,10 +18,17 @@ export const OPENAPI_PATH = fileURLToPath(
 );
 const MAX_BODY_BYTES = 32 * 1024;
 
+/** Each chunk of output costs a round trip to a worker thread and a socket write. */
+const COMPRESSED_CHUNK_BYTES = 64 * 1024;
+
 // Restroom JSON is so repetitive that higher levels add CPU time for almost no saving.
 const COMPRESSION_OPTIONS = {
   level: 2,
-  brotli: {params: {[zlibConstants.BROTLI_PARAM_QUALITY]: 1}},
+  chunkSize: COMPRESSED_CHUNK_BYTES,
+  brotli: {
+    chunkSize: COMPRESSED_CHUNK_BYTES,
+    params: {[zlibConstants.BROTLI_PARAM_QUALITY]: 1},
+  },
 };
 
 /** Wraps routers in the shared middleware. A handler only receives requests that match openapi.yaml. */
