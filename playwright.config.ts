@@ -7,6 +7,8 @@ export default defineConfig({
   globalSetup: './e2e/support/globalSetup.ts',
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
+  // The default, half of the cores, is one worker on a two-core machine.
+  workers: 2,
   // These leave room for a busy two-core machine.
   timeout: 120_000,
   expect: {timeout: 20_000},

@@ -44,9 +44,9 @@ export const mapTours: Record<string, Tour> = {
       await showScene('list-loading', page.getByRole('progressbar'));
     });
     await showScene('list-error', t('map:status.error.title'));
-    await page.unrouteAll();
     await app.setControls({isAirplaneMode: true});
     await showScene('list-offline', t('map:status.notSaved.title'));
+    await page.unrouteAll();
     await app.setControls({isAirplaneMode: false});
     await showScene('list-empty', t('map:status.empty.title'));
     await pressControl(t('map:showMap'));
