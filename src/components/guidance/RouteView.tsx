@@ -1,5 +1,6 @@
 import {clsx} from 'clsx';
 import {useMemo} from 'react';
+import {ErrorBoundary} from 'react-error-boundary';
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -54,18 +55,21 @@ export function RouteView({
 
   return (
     <View className="flex-1 bg-surface">
-      <BaseMap
-        ref={mapRef}
-        initialCamera={{
-          center: toCoordinates(trip.position),
-          zoom: STREET_ZOOM,
-        }}
-        padding={padding}
-        onUserPan={stopFollowing}>
-        {!hasArrived && <RouteLine trip={trip} />}
-        <PositionMarker />
-        <RestroomMarker isSelected level={level} restroom={destination} />
-      </BaseMap>
+      {/* The banner can guide without a map that fails to render. */}
+      <ErrorBoundary fallback={null}>
+        <BaseMap
+          ref={mapRef}
+          initialCamera={{
+            center: toCoordinates(trip.position),
+            zoom: STREET_ZOOM,
+          }}
+          padding={padding}
+          onUserPan={stopFollowing}>
+          {!hasArrived && <RouteLine trip={trip} />}
+          <PositionMarker />
+          <RestroomMarker isSelected level={level} restroom={destination} />
+        </BaseMap>
+      </ErrorBoundary>
       <StatusBarScrim />
 
       <View

@@ -5,7 +5,7 @@ import {Pressable, type PressableProps, type View} from 'react-native';
 
 import {recordPressAtom} from '@/atoms/sheets';
 
-export interface TouchableProps extends PressableProps {
+interface TouchableProps extends PressableProps {
   accessibilityLabel: string;
   children: ReactNode;
 }
