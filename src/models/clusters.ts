@@ -1,6 +1,7 @@
 import Supercluster from 'supercluster';
 
 import type {Attribute, Coordinates, Restroom} from './apiTypes';
+import {CITY_ZOOM} from './camera';
 import {expandToCells} from './cells';
 import {type ConfidenceLevel, getConfidenceLevel} from './confidence';
 import {type Bounds, isInBounds, toLngLat, type Viewport} from './geometry';
@@ -75,20 +76,20 @@ function createLayer(
   );
 }
 
-/** A layer covers whole cells, so that a pan within them moves no cluster. */
+/** A layer covers whole cells, so that a pan within them moves no cluster. Zoomed out, it covers all that are loaded. */
 function getLayer(
   {restrooms, needs, latestLayerByZoom}: ClusterIndex,
   bounds: Bounds,
   zoom: number,
 ): ClusterLayer {
-  const cellBounds = expandToCells(bounds);
-  const boundsKey = cellBounds.join();
+  const layerBounds = zoom <= CITY_ZOOM ? WORLD_BOUNDS : expandToCells(bounds);
+  const boundsKey = layerBounds.join();
   const latest = latestLayerByZoom.get(zoom);
   if (latest?.boundsKey === boundsKey) {
     return latest.layer;
   }
   const layer = createLayer(
-    restrooms.filter(restroom => isInBounds(restroom, cellBounds)),
+    restrooms.filter(restroom => isInBounds(restroom, layerBounds)),
     needs,
     zoom,
   );
