@@ -23,8 +23,13 @@ function combineCellResults(results: UseQueryResult<CellSnapshot>[]) {
     snapshots: new Map(
       results.flatMap(({data}) => (data ? [[data.cell, data]] : [])),
     ),
-    isLoading: results.some(result => result.isLoading),
-    isError: results.some(result => result.isLoadingError),
+    // A retry puts a failed query back to pending, and must not hide the error meanwhile.
+    isLoading: results.some(
+      result => result.isLoading && result.errorUpdateCount === 0,
+    ),
+    isError: results.some(
+      result => !result.data && result.errorUpdateCount > 0,
+    ),
   };
 }
 
@@ -83,7 +88,7 @@ export function useRestroomsInCells(cells: readonly string[]) {
     /** A cell's first request or file read is in progress. */
     isLoading: server.isLoading || saved.isLoading,
     isReadingFiles: saved.isLoading,
-    /** A cell's first request failed. */
+    /** A cell's requests have all failed. */
     isError: server.isError,
   };
 }
