@@ -7,9 +7,7 @@ const UNTRANSPILED_PACKAGES = [
   '@gorhom',
   '@react-navigation',
   '@shopify/flash-list',
-  'kdbush',
   'nativewind',
-  'supercluster',
   'uuid',
 ];
 

@@ -49,16 +49,24 @@ export function getCellsInBounds(
     .sort();
 }
 
-/** `bounds`, extended to the edges of the cells that it touches. */
-export function expandToCells([west, south, east, north]: Bounds): Bounds {
-  const getCellStart = (degrees: number) =>
-    Math.floor(degrees / CELL_SIZE_DEGREES) * CELL_SIZE_DEGREES;
+/** `bounds`, extended to multiples of `stepDegrees`. */
+export function expandToGrid(
+  [west, south, east, north]: Bounds,
+  stepDegrees: number,
+): Bounds {
+  const roundDown = (degrees: number) =>
+    Math.floor(degrees / stepDegrees) * stepDegrees;
   return [
-    getCellStart(west),
-    getCellStart(south),
-    getCellStart(east) + CELL_SIZE_DEGREES,
-    getCellStart(north) + CELL_SIZE_DEGREES,
+    roundDown(west),
+    roundDown(south),
+    roundDown(east) + stepDegrees,
+    roundDown(north) + stepDegrees,
   ];
+}
+
+/** `bounds`, extended to the edges of the cells that it touches. */
+export function expandToCells(bounds: Bounds): Bounds {
+  return expandToGrid(bounds, CELL_SIZE_DEGREES);
 }
 
 /** `cell` and its eight neighbors, sorted. */

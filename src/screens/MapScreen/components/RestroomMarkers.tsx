@@ -8,10 +8,9 @@ import type {Restroom} from '@/models/apiTypes';
 import {STREET_ZOOM} from '@/models/camera';
 import {
   type ClusterItem,
-  MAX_CLUSTER_ZOOM,
-  createClusterIndex,
   getExpansionZoom,
   getMapItems,
+  MAX_CLUSTER_ZOOM,
 } from '@/models/clusters';
 import {getConfidenceLevel} from '@/models/confidence';
 import type {Camera, Viewport} from '@/models/geometry';
@@ -39,11 +38,10 @@ export function RestroomMarkers({
   const needs = useAtomValue(needsAtom);
   // Saved tiles end at street level, and iOS cannot zoom past them.
   const maxZoom = useAtomValue(isOnlineAtom) ? MAX_CLUSTER_ZOOM : STREET_ZOOM;
-  const index = useMemo(
-    () => createClusterIndex(restrooms, needs),
-    [needs, restrooms],
+  const items = useMemo(
+    () => getMapItems(restrooms, needs, viewport),
+    [needs, restrooms, viewport],
   );
-  const items = useMemo(() => getMapItems(index, viewport), [index, viewport]);
 
   function expandCluster(cluster: ClusterItem) {
     const zoom = getExpansionZoom(cluster, viewport.zoom);
