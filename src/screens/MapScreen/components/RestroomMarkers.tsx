@@ -46,7 +46,7 @@ export function RestroomMarkers({
   function expandCluster(cluster: ClusterItem) {
     const zoom = getExpansionZoom(cluster, viewport.zoom);
     if (zoom > maxZoom) {
-      onSelectStack(cluster.getRestrooms());
+      onSelectStack(cluster.restrooms);
     } else {
       onZoom({center: cluster.coordinates, zoom});
     }
