@@ -1,3 +1,5 @@
+import type {Route} from '@/models/apiTypes';
+
 import {DEFAULT_CONTROL_STATE} from '../../dev/preview/controls/PreviewControls';
 import {failRequests, withRequestsPending} from '../support/networkFaults';
 import type {Tour} from '../support/TourDriver';
@@ -47,6 +49,26 @@ export const guidanceTours: Record<string, Tour> = {
     await app.setControls({locationAccess: 'precise', isAirplaneMode: true});
     await pressControl(t('emergency'));
     await showScene('compass', t('guidance:compass.reason.offlineEmergency'));
+  },
+
+  async emergencyWithoutStepFreeRoute(driver) {
+    const {page, t, pressControl, showScene} = driver;
+    await page.route('**/api/route', async request => {
+      const {routes}: {routes: Route[]} = await (await request.fetch()).json();
+      await request.fulfill({
+        json: {routes: routes.filter(({variant}) => variant === 'fastest')},
+      });
+    });
+    await driver.launchApp({
+      storedValues: {profile: WHEELCHAIR_PROFILE},
+      isLaunchedByQuickAction: true,
+    });
+    await showScene(
+      'compass-no-step-free-route',
+      t('guidance:compass.reason.noStepFreeRoute'),
+    );
+    await pressControl(t('guidance:stepFree.showOtherRoute'));
+    await showScene('route-with-steps', t('guidance:stepFree.missing'));
   },
 
   async emergencyWithWeakSensors(driver) {

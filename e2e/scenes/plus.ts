@@ -19,6 +19,15 @@ export const plusTours: Record<string, Tour> = {
     await pressControl(t('subscription:subscribe'));
     await showScene('upgrade-error', t('subscription:outcome.failed'));
 
+    await app.setControls({nextPurchaseResult: 'pending'});
+    await pressControl(t('subscription:subscribe'));
+    await showScene('upgrade-pending', t('subscription:outcome.pending'));
+    await pressControl(t('subscription:restore'));
+    await showScene(
+      'upgrade-nothing-to-restore',
+      t('subscription:outcome.nothingToRestore'),
+    );
+
     await app.setControls({nextPurchaseResult: 'purchased'});
     await withTimeoutsSuspended(page, async () => {
       await pressControl(t('subscription:subscribe'));
@@ -84,6 +93,20 @@ export const plusTours: Record<string, Tour> = {
     await showScene('regions-options', getControl(t('regions:delete')));
     await pressControl(t('regions:delete'));
     await showScene('regions-delete', t('regions:deleteMessage'));
+  },
+
+  async oversizedRegion({t, launchApp, pressControl, showScene}) {
+    // Without a position, the map shows the whole country.
+    await launchApp({
+      controls: {subscription: 'active', locationAccess: 'blocked'},
+    });
+    await pressControl(t('map:settings'));
+    await pressControl(t('settings:offlineRegions'));
+    await pressControl(t('regions:choose'));
+    await showScene(
+      'regions-select-too-large',
+      t('regions:selection.tooLarge.message'),
+    );
   },
 
   async socialDiscretion(driver) {

@@ -16,22 +16,23 @@ export const suspectRequestCountAtom = atom(0);
 
 export const recordRequestAtom = atom(
   null,
-  (_get, set, response: Promise<unknown>) => {
+  (get, set, response: Promise<unknown>) => {
+    // An answer that was already on its way when the connection dropped says nothing about the present.
+    const wasSentOffline = !get(isOnlineAtom);
+    const recordAnswer = () =>
+      set(isOnlineAtom, isOnline => isOnline || wasSentOffline);
     const countSuspectRequest = () =>
       set(suspectRequestCountAtom, count => count + 1);
     const slowRequestTimeout = setTimeout(countSuspectRequest, SLOW_REQUEST_MS);
     response
       .finally(() => clearTimeout(slowRequestTimeout))
-      .then(
-        () => set(isOnlineAtom, true),
-        (error: unknown) => {
-          if (isTemporaryFailure(error)) {
-            countSuspectRequest();
-          } else if (error instanceof ApiProblemError) {
-            set(isOnlineAtom, true);
-          }
-        },
-      );
+      .then(recordAnswer, (error: unknown) => {
+        if (isTemporaryFailure(error)) {
+          countSuspectRequest();
+        } else if (error instanceof ApiProblemError) {
+          recordAnswer();
+        }
+      });
   },
 );
 

@@ -1,9 +1,9 @@
 import {atom} from 'jotai';
-import {RESET, atomWithDefault} from 'jotai/utils';
+import {atomWithDefault, RESET} from 'jotai/utils';
 import type * as v from 'valibot';
 
 import {servicesAtom} from './appStore';
-import {type StorageKey, readStoredValue, writeStoredValue} from './storage';
+import {readStoredValue, type StorageKey, writeStoredValue} from './storage';
 
 /** An atom that reads `key` on first use and writes each change through. `RESET` removes the key. */
 export function createPersistedAtom<Value>(

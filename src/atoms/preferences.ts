@@ -2,10 +2,10 @@ import {atom} from 'jotai';
 import * as v from 'valibot';
 
 import {
-  LANGUAGES,
-  UNIT_SYSTEMS,
   getDefaultLanguage,
   getDefaultUnitSystem,
+  LANGUAGES,
+  UNIT_SYSTEMS,
 } from '@/models/languages';
 
 import {servicesAtom} from './appStore';

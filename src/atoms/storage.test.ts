@@ -1,5 +1,5 @@
-import {MemoryStorage} from '../../test/MemoryStorage';
 import {createTestServices} from '../../test/createTestServices';
+import {MemoryStorage} from '../../test/MemoryStorage';
 import {createAppStore} from './appStore';
 import {installIdAtom} from './installId';
 import {needsAtom, updateProfileAtom} from './profile';

@@ -2,17 +2,17 @@ import LocateOff from 'lucide-react-native/icons/locate-off';
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '@/components/ui/Button';
+import {useIsFixStale} from '@/hooks/useIsFixStale';
 import {useLocationAccess} from '@/hooks/useLocationAccess';
-import {isAccurateFix, MAX_FIX_AGE_MS} from '@/models/fixQuality';
+import {isAccurateFix} from '@/models/fixQuality';
 import type {PositionFix} from '@/models/geometry';
 
-import {useHasTimePassed} from './useHasTimePassed';
 import {WarningNotice} from './WarningNotice';
 
 export function PositionWarning({position}: {position: PositionFix}) {
   const {t} = useTranslation('guidance');
   const {access, needsSystemSettings, enableLocation} = useLocationAccess();
-  const isStale = useHasTimePassed(position.timestampMs + MAX_FIX_AGE_MS);
+  const isStale = useIsFixStale(position);
 
   if (access === 'approximate') {
     return (

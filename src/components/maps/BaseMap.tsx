@@ -6,8 +6,8 @@ import {useReducedMotion} from 'react-native-reanimated';
 import {isOnlineAtom} from '@/atoms/connectivity';
 import {isQuickHiddenAtom, isSocialDiscretionAtom} from '@/atoms/discretion';
 import {savedTileSetsAtom} from '@/atoms/offlineRegions';
-import {useServices} from '@/services/ServicesContext';
 import type {MapViewProps} from '@/services/nativeViews';
+import {useServices} from '@/services/ServicesContext';
 import {useTheme} from '@/theme/useTheme';
 
 type BaseMapProps = Omit<

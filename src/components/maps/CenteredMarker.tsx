@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
-import {useServices} from '@/services/ServicesContext';
 import type {MapMarkerProps} from '@/services/nativeViews';
+import {useServices} from '@/services/ServicesContext';
 
 /** The position is lowest, so that its halo never takes a tap from a pin beside the user. */
 export const MARKER_Z_INDEXES = {

@@ -16,7 +16,7 @@ import type {BadgeProps} from '@/components/ui/Badge';
 import {useIsQueued} from '@/hooks/useIsQueued';
 import type {Restroom} from '@/models/apiTypes';
 import {isConfirmed, isListedOnly} from '@/models/attributes';
-import {type PinLevel, isReportedClosed} from '@/models/confidence';
+import {isReportedClosed, type PinLevel} from '@/models/confidence';
 import {getKeyStatus} from '@/models/keyAccess';
 
 export function useLevelBadge(level: PinLevel): BadgeProps {

@@ -4,7 +4,7 @@ import {View} from 'react-native';
 
 import {Icon} from './Icon';
 import {Text} from './Text';
-import {TONES, type Tone} from './tones';
+import {type Tone, TONES} from './tones';
 
 interface NoticeProps {
   icon: LucideIcon;
