@@ -8,6 +8,7 @@ import {
 } from '@/models/offlineRegion';
 import type {SavedTileSet} from '@/services/nativeViews';
 
+import {isOnlineAtom} from './connectivity';
 import {createPersistedAtom} from './createPersistedAtom';
 
 const areaEntries = {
@@ -55,7 +56,7 @@ export const usedRegionSlotCountAtom = atom(
     ).length,
 );
 
-export const savedTileSetsAtom = atom((get): SavedTileSet[] =>
+const savedTileSetsAtom = atom((get): SavedTileSet[] =>
   get(offlineRegionsAtom).flatMap(({id, bbox, basemap}) =>
     basemap
       ? {
@@ -66,3 +67,9 @@ export const savedTileSetsAtom = atom((get): SavedTileSet[] =>
       : [],
   ),
 );
+
+/** The saved tiles while they replace the online basemap, and otherwise undefined. */
+export const activeTileSetsAtom = atom(get => {
+  const tileSets = get(savedTileSetsAtom);
+  return !get(isOnlineAtom) && tileSets.length > 0 ? tileSets : undefined;
+});

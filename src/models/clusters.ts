@@ -1,12 +1,13 @@
 import type {Attribute, Coordinates, Restroom} from './apiTypes';
 import {expandToGrid} from './cells';
 import {type ConfidenceLevel, getConfidenceLevel} from './confidence';
-import {isInBounds, type Viewport} from './geometry';
+import {isInBounds, toCoordinates, type Viewport} from './geometry';
 import {type Group, groupNearbyItems} from './groupNearbyItems';
 
 /** 100 markers, less the position dot and the selected pin. */
 const MAX_ITEM_COUNT = 98;
-const CLUSTER_RADIUS_PT = 40;
+/** One touch target. A cluster is drawn at its first restroom, so markers are at least this far apart. */
+const CLUSTER_RADIUS_PT = 48;
 const BLOCK_SIZE_TILES = 2;
 
 /** Restrooms that still overlap at this zoom are too close to separate on the map. */
@@ -46,10 +47,7 @@ function createMapItem(
   return {
     kind: 'cluster',
     id: first.id,
-    coordinates: {
-      lat: restrooms.reduce((sum, {lat}) => sum + lat, 0) / restroomCount,
-      lng: restrooms.reduce((sum, {lng}) => sum + lng, 0) / restroomCount,
-    },
+    coordinates: toCoordinates(first),
     restrooms,
     restroomCount,
     greenCount: restrooms.filter(

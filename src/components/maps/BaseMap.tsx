@@ -3,9 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 
-import {isOnlineAtom} from '@/atoms/connectivity';
 import {isQuickHiddenAtom, isSocialDiscretionAtom} from '@/atoms/discretion';
-import {savedTileSetsAtom} from '@/atoms/offlineRegions';
+import {activeTileSetsAtom} from '@/atoms/offlineRegions';
 import type {MapViewProps} from '@/services/nativeViews';
 import {useServices} from '@/services/ServicesContext';
 import {useTheme} from '@/theme/useTheme';
@@ -22,8 +21,7 @@ export function BaseMap(props: BaseMapProps) {
   const {colorScheme} = useTheme();
   const isSocialDiscretion = useAtomValue(isSocialDiscretionAtom);
   const setIsQuickHidden = useSetAtom(isQuickHiddenAtom);
-  const isOnline = useAtomValue(isOnlineAtom);
-  const savedTileSets = useAtomValue(savedTileSetsAtom);
+  const savedTileSets = useAtomValue(activeTileSetsAtom);
   const isMotionReduced = useReducedMotion();
   return (
     <View className="absolute inset-0">
@@ -35,9 +33,7 @@ export function BaseMap(props: BaseMapProps) {
             ? 'neutral'
             : colorScheme
         }
-        savedTileSets={
-          !isOnline && savedTileSets.length > 0 ? savedTileSets : undefined
-        }
+        savedTileSets={savedTileSets}
         onTwoFingerTap={
           isSocialDiscretion ? () => setIsQuickHidden(true) : undefined
         }

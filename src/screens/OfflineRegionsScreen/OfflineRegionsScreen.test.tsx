@@ -3,6 +3,7 @@ import {act, screen} from '@testing-library/react-native';
 import {
   createOfflineRegion,
   createRestroom,
+  offsetPosition,
   USER_POSITION,
 } from '../../../test/builders';
 import {launchApp, pressControl, renderApp} from '../../../test/renderApp';
@@ -49,6 +50,29 @@ it('draws the pins and tiles of a region after an offline restart', async () => 
     await screen.findByRole('button', {name: /^Laneway Library/}),
   ).toBeOnTheScreen();
   expect(services.map.topmost.props.savedTileSets).toHaveLength(1);
+});
+
+it('lists a cluster that the saved tiles are too shallow to separate', async () => {
+  const services = await renderApp({
+    restrooms: [
+      createRestroom(),
+      createRestroom({name: 'Kiosk', ...offsetPosition(250)}),
+    ],
+    storedValues: {
+      offlineRegions: [
+        createOfflineRegion({
+          basemap: {maxZoom: 15, thumbnailPath: 'tile.png'},
+        }),
+      ],
+    },
+  });
+  await screen.findByRole('button', {name: /^Kiosk/});
+  await setAirplaneMode(services, true);
+  act(() => services.map.panTo(USER_POSITION, 15));
+
+  await pressControl('2 toilets');
+
+  expect(await screen.findByText('2 toilets here')).toBeOnTheScreen();
 });
 
 it('refuses an area of more than 64 cells', async () => {

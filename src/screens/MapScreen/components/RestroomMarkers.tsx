@@ -1,11 +1,10 @@
 import {useAtomValue} from 'jotai';
 import {useMemo} from 'react';
 
-import {isOnlineAtom} from '@/atoms/connectivity';
+import {activeTileSetsAtom} from '@/atoms/offlineRegions';
 import {needsAtom} from '@/atoms/profile';
 import {RestroomMarker} from '@/components/maps/RestroomMarker';
 import type {Restroom} from '@/models/apiTypes';
-import {STREET_ZOOM} from '@/models/camera';
 import {
   type ClusterItem,
   getExpansionZoom,
@@ -36,8 +35,11 @@ export function RestroomMarkers({
   onZoom,
 }: RestroomMarkersProps) {
   const needs = useAtomValue(needsAtom);
-  // Saved tiles end at street level, and iOS cannot zoom past them.
-  const maxZoom = useAtomValue(isOnlineAtom) ? MAX_CLUSTER_ZOOM : STREET_ZOOM;
+  const savedTileSets = useAtomValue(activeTileSetsAtom);
+  // iOS cannot zoom past the deepest saved tiles.
+  const maxZoom = savedTileSets
+    ? Math.max(...savedTileSets.map(tileSet => tileSet.maxZoom))
+    : MAX_CLUSTER_ZOOM;
   const items = useMemo(
     () => getMapItems(restrooms, needs, viewport),
     [needs, restrooms, viewport],
