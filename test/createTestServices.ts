@@ -5,7 +5,6 @@ import type {LocationAccess} from '@/services/LocationService';
 import type {Services} from '@/services/Services';
 
 import {FakeApiClient} from '../dev/fakes/FakeApiClient';
-import {FakeLocationService} from '../dev/fakes/FakeLocationService';
 import {
   FakeConnectivityService,
   FakeDeviceService,
@@ -17,12 +16,13 @@ import {
   FakeScreenReaderService,
   FakeSpeechService,
 } from '../dev/fakes/fakeDeviceServices';
-import {FakeBillingService, createFakePurchase} from './FakeBillingService';
+import {FakeLocationService} from '../dev/fakes/FakeLocationService';
+import {createEntitlement, createProfile, USER_POSITION} from './builders';
+import {createFakePurchase, FakeBillingService} from './FakeBillingService';
 import {FakeMap} from './FakeMap';
 import {FakeTimePicker} from './FakeTimePicker';
 import {MemoryFileSystem} from './MemoryFileSystem';
 import {MemoryStorage} from './MemoryStorage';
-import {USER_POSITION, createEntitlement, createProfile} from './builders';
 
 export interface TestOptions {
   /** What the backend holds. */

@@ -3,9 +3,9 @@ import {SafeAreaProvider} from 'react-native-safe-area-context';
 
 import {App} from '../App';
 import {
+  createTestServices,
   type TestOptions,
   type TestServices,
-  createTestServices,
 } from './createTestServices';
 
 /** Calling this again with the same `services` after `screen.unmount()` is a restart. */

@@ -1,4 +1,4 @@
-import {type UseQueryResult, useQueries} from '@tanstack/react-query';
+import {useQueries, type UseQueryResult} from '@tanstack/react-query';
 import {useAtomValue} from 'jotai';
 import {useMemo} from 'react';
 

@@ -1,8 +1,8 @@
 import {
-  USER_POSITION,
   createConfirmedRestroom,
   createRestroom,
   offsetPosition,
+  USER_POSITION,
 } from '../../test/builders';
 import {sortByBestMatch} from './sorting';
 

@@ -3,7 +3,7 @@ import {positionAtom} from '@/atoms/location';
 import type {Coordinates, Restroom} from '@/models/apiTypes';
 import {getCell, getRestroomCell} from '@/models/cells';
 
-import {USER_POSITION, createRestroom} from '../../test/builders';
+import {createRestroom, USER_POSITION} from '../../test/builders';
 import {createTestServices} from '../../test/createTestServices';
 import {
   cacheViewedRestroomsAtom,

@@ -9,12 +9,12 @@ import {restroomSchema} from '@/atoms/schemas';
 import type {Restroom} from '@/models/apiTypes';
 import {getRestroomCell} from '@/models/cells';
 import {MS_PER_MINUTE} from '@/models/localTime';
-import {type OfflineRegion, getRegionCellPath} from '@/models/offlineRegion';
+import {getRegionCellPath, type OfflineRegion} from '@/models/offlineRegion';
 import type {FileSystemService} from '@/services/FileSystemService';
 
 import {
-  type CellSnapshot,
   cacheRestroomAtom,
+  type CellSnapshot,
   mergeRestrooms,
 } from './restroomCache';
 

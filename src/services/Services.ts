@@ -3,8 +3,6 @@ import type {ComponentType} from 'react';
 import type {ApiClient} from '@/api/ApiClient';
 
 import type {BillingService} from './BillingService';
-import type {FileSystemService} from './FileSystemService';
-import type {LocationService} from './LocationService';
 import type {
   ConnectivityService,
   DeviceService,
@@ -17,6 +15,8 @@ import type {
   SpeechService,
   StorageService,
 } from './deviceServices';
+import type {FileSystemService} from './FileSystemService';
+import type {LocationService} from './LocationService';
 import type {MapComponents, TimePickerProps} from './nativeViews';
 
 /** Everything outside the app's own code. Each entry point hands one to `App`. */

@@ -1,6 +1,6 @@
 import {vars} from 'nativewind';
 import type {ReactNode} from 'react';
-import {StatusBar, View, useColorScheme} from 'react-native';
+import {StatusBar, useColorScheme, View} from 'react-native';
 
 import {COLORS} from './tokens';
 import {ColorSchemeContext} from './useTheme';

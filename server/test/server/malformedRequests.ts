@@ -3,9 +3,9 @@ import fc from 'fast-check';
 import {
   createTemplates,
   type HttpRequest,
+  INSTALL_ID,
   type RequestTemplate,
   serializeRequest,
-  INSTALL_ID,
 } from './validRequests.js';
 
 const unexpectedValue = fc.oneof(

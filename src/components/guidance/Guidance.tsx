@@ -3,16 +3,16 @@ import type {ReactNode} from 'react';
 
 import {locationAccessAtom, positionCellAtom} from '@/atoms/location';
 import {usePositionWatch} from '@/hooks/usePositionWatch';
-import {hasArrived} from '@/models/trip';
+import {hasArrived} from '@/models/guidance/trip';
 import {isLocationGranted} from '@/services/LocationService';
 
-import {LocatingView} from './LocatingView';
-import {LocationRequiredView} from './LocationRequiredView';
+import {LocatingView} from './location/LocatingView';
+import {LocationRequiredView} from './location/LocationRequiredView';
+import {useLocationPrompt} from './location/useLocationPrompt';
+import {useTrip} from './trip/useTrip';
 import {TripGuidance} from './TripGuidance';
 import type {GuidancePurpose, SelectCandidates} from './types';
 import {useKeepAwake} from './useKeepAwake';
-import {useLocationPrompt} from './useLocationPrompt';
-import {useTrip} from './useTrip';
 
 interface GuidanceProps {
   purpose: GuidancePurpose;

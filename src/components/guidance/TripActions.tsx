@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {Button} from '@/components/ui/Button';
-import {hasArrived} from '@/models/trip';
+import {hasArrived} from '@/models/guidance/trip';
 
 import type {TripProps} from './types';
 

@@ -1,13 +1,13 @@
 import {useAtomValue} from 'jotai';
 
 import {isOnlineAtom} from '@/atoms/connectivity';
-import {getGuidancePhase} from '@/models/guidancePhase';
+import {getGuidancePhase} from '@/models/guidance/guidancePhase';
 
-import {CompassView} from './CompassView';
-import {RouteView} from './RouteView';
+import {CompassView} from './compass/CompassView';
+import {useCuePlayback} from './cues/useCuePlayback';
+import {useCurrentCue} from './cues/useCurrentCue';
+import {RouteView} from './route/RouteView';
 import type {TripProps} from './types';
-import {useCuePlayback} from './useCuePlayback';
-import {useCurrentCue} from './useCurrentCue';
 
 export function TripGuidance(props: TripProps) {
   const phase = getGuidancePhase(props.trip, useAtomValue(isOnlineAtom));

@@ -2,10 +2,10 @@ import Ban from 'lucide-react-native/icons/ban';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useTranslation} from 'react-i18next';
 
-import {getClosedReason, isChairExcluded} from '@/models/emergency';
-import {getDestination} from '@/models/trip';
+import {getClosedReason, isChairExcluded} from '@/models/guidance/emergency';
+import {getDestination} from '@/models/guidance/trip';
 
-import {PositionWarning} from './PositionWarning';
+import {PositionWarning} from './location/PositionWarning';
 import type {TripProps} from './types';
 import {WarningNotice} from './WarningNotice';
 

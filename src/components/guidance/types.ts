@@ -1,7 +1,7 @@
 import type {Coordinates, Restroom} from '@/models/apiTypes';
-import type {Trip} from '@/models/trip';
+import type {Trip} from '@/models/guidance/trip';
 
-import type {TripController} from './TripController';
+import type {TripController} from './trip/TripController';
 
 export type GuidancePurpose = 'emergency' | 'directions';
 

@@ -2,9 +2,9 @@ import {useTranslation} from 'react-i18next';
 
 import {useFormatters} from '@/hooks/useFormatters';
 import type {Coordinates, RouteStep} from '@/models/apiTypes';
-import {getBearingDegrees, getCompassPoint} from '@/models/compass';
 import {getDistanceMeters} from '@/models/geometry';
-import {getDestination, type Trip} from '@/models/trip';
+import {getBearingDegrees, getCompassPoint} from '@/models/guidance/compass';
+import {getDestination, type Trip} from '@/models/guidance/trip';
 
 /** Wording that the screen and the voice share. None of it names the destination. */
 export function useGuidanceText() {

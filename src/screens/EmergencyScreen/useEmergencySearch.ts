@@ -14,12 +14,12 @@ import {getSurroundingCells} from '@/models/cells';
 import {
   hasOpenRestroomWithin,
   selectEmergencyCandidates,
-} from '@/models/emergency';
+} from '@/models/guidance/emergency';
 import {
   getOuterCells,
   getRingRadiusMeters,
   LAST_RING_INDEX,
-} from '@/models/searchRings';
+} from '@/models/guidance/searchRings';
 import {mergeRestrooms} from '@/offline/restroomCache';
 
 import {useOuterRings} from './useOuterRings';

@@ -1,7 +1,7 @@
 import {keepPreviousData, skipToken, useQuery} from '@tanstack/react-query';
 import {useAtomValue} from 'jotai';
 
-import {getOuterCells} from '@/models/searchRings';
+import {getOuterCells} from '@/models/guidance/searchRings';
 import type {CellSnapshot} from '@/offline/restroomCache';
 import {cellLoaderAtom, getServerCellQuery} from '@/offline/restroomQueries';
 

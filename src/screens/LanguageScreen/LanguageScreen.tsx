@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {languagePreferenceAtom} from '@/atoms/preferences';
 import {RadioList} from '@/components/form/RadioList';
 import {Page} from '@/components/ui/Page';
-import {LANGUAGES, LANGUAGE_NAMES} from '@/models/languages';
+import {LANGUAGE_NAMES, LANGUAGES} from '@/models/languages';
 
 export function LanguageScreen() {
   const {t} = useTranslation('settings');

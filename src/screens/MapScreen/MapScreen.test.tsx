@@ -1,11 +1,11 @@
 import {act, screen} from '@testing-library/react-native';
 
 import {
-  USER_POSITION,
   createConfirmedRestroom,
   createPlace,
   createRestroom,
   offsetPosition,
+  USER_POSITION,
 } from '../../../test/builders';
 import {createTestServices} from '../../../test/createTestServices';
 import {launchApp, pressControl, renderApp} from '../../../test/renderApp';

@@ -6,7 +6,7 @@ import {activeCategoryFilterAtom, isNeedsFilterOnAtom} from '@/atoms/map';
 import {needsAtom} from '@/atoms/profile';
 import type {Restroom} from '@/models/apiTypes';
 import {matchesCategoryFilter, matchesNeeds} from '@/models/filters';
-import {type Viewport, isInBounds} from '@/models/geometry';
+import {isInBounds, type Viewport} from '@/models/geometry';
 
 // Only "open now" depends on the time. Without it, the clock must not rebuild the clusters each minute.
 const filterTimeMsAtom = atom(get =>

@@ -6,8 +6,8 @@ import {lastCameraAtom, startCameraAtom} from '@/atoms/map';
 import {recentSearchesAtom} from '@/atoms/recentSearches';
 import {useLocationAccess} from '@/hooks/useLocationAccess';
 import type {Coordinates, Place} from '@/models/apiTypes';
-import {STREET_ZOOM, getPlaceCamera} from '@/models/camera';
-import {type Viewport, toCoordinates} from '@/models/geometry';
+import {getPlaceCamera, STREET_ZOOM} from '@/models/camera';
+import {toCoordinates, type Viewport} from '@/models/geometry';
 import {isLocationGranted} from '@/services/LocationService';
 import type {MapHandle} from '@/services/nativeViews';
 

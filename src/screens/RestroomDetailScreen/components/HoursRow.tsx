@@ -6,8 +6,8 @@ import {LinkRow} from '@/components/ui/LinkRow';
 import {ListRow} from '@/components/ui/ListRow';
 import {useOpenStatusText} from '@/hooks/useOpenStatusText';
 
-import {WeeklyHoursSheet} from './WeeklyHoursSheet';
 import type {RevealableSectionProps} from './types';
+import {WeeklyHoursSheet} from './WeeklyHoursSheet';
 
 export function HoursRow({restroom, isRevealed}: RevealableSectionProps) {
   const {t} = useTranslation('detail');
