@@ -32,23 +32,19 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
 const JOB_ID = 7;
 
 function setFreeBytes(freeSpace: number) {
-  jest
-    .mocked(getFSInfo)
-    .mockResolvedValue({
-      freeSpace,
-      totalSpace: 0,
-      freeSpaceEx: 0,
-      totalSpaceEx: 0,
-    });
+  jest.mocked(getFSInfo).mockResolvedValue({
+    freeSpace,
+    totalSpace: 0,
+    freeSpaceEx: 0,
+    totalSpaceEx: 0,
+  });
 }
 
 function setResponse(statusCode: number, firstBytes = '\x89PNG\r\n\x1a\n') {
-  jest
-    .mocked(downloadFile)
-    .mockReturnValue({
-      jobId: JOB_ID,
-      promise: Promise.resolve({jobId: JOB_ID, statusCode, bytesWritten: 900}),
-    });
+  jest.mocked(downloadFile).mockReturnValue({
+    jobId: JOB_ID,
+    promise: Promise.resolve({jobId: JOB_ID, statusCode, bytesWritten: 900}),
+  });
   jest.mocked(read).mockResolvedValue(btoa(firstBytes));
 }
 
@@ -135,19 +131,17 @@ it('stops the native download on abort', async () => {
 });
 
 it('lists no partial file', async () => {
-  jest
-    .mocked(readDir)
-    .mockResolvedValue(
-      ['1.png', '2.png.partial'].map(name => ({
-        name,
-        path: name,
-        size: 10,
-        ctime: null,
-        mtime: null,
-        isFile: () => true,
-        isDirectory: () => false,
-      })),
-    );
+  jest.mocked(readDir).mockResolvedValue(
+    ['1.png', '2.png.partial'].map(name => ({
+      name,
+      path: name,
+      size: 10,
+      ctime: null,
+      mtime: null,
+      isFile: () => true,
+      isDirectory: () => false,
+    })),
+  );
   expect(await fileSystem.listFiles('regions/a')).toEqual([
     {name: '1.png', sizeBytes: 10},
   ]);
