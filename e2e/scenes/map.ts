@@ -1,11 +1,22 @@
+import {createOfflineRegion} from '../../test/builders';
 import {failRequests, withRequestsPending} from '../support/networkFaults';
 import type {Tour} from '../support/TourDriver';
 import {DESERT_POSITION, KEY_HOLDER_PROFILE} from './sampleData';
 
+/** Offline, its missing tiles leave the pins on a plain background. */
+const REGION_WITHOUT_FILES = createOfflineRegion({
+  basemap: {maxZoom: 16, thumbnailPath: 'missing.png'},
+});
+
 export const mapTours: Record<string, Tour> = {
   async map(driver) {
     const {app, page, t, getControl, pressControl, showScene} = driver;
-    await driver.launchApp({storedValues: {profile: KEY_HOLDER_PROFILE}});
+    await driver.launchApp({
+      storedValues: {
+        profile: KEY_HOLDER_PROFILE,
+        offlineRegions: [REGION_WITHOUT_FILES],
+      },
+    });
     await showScene('map', getControl('Civic Arcade'));
     await pressControl(t('map:legend.title'));
     await showScene('map-legend', t('map:legend.footnote'));
@@ -20,7 +31,7 @@ export const mapTours: Record<string, Tour> = {
 
     await pressControl('Civic Arcade');
     await showScene('map-card', getControl(t('map:details')));
-    // Offline, a cluster at street level lists its restrooms instead of zooming.
+    // Offline, a cluster at the region's deepest zoom lists its restrooms instead of zooming.
     await app.setControls({isAirplaneMode: true});
     await page.getByRole('button').filter({hasText: /^3$/}).first().click();
     await showScene('map-stack', page.getByRole('dialog'));
