@@ -1,5 +1,5 @@
 import {once} from 'node:events';
-import {createServer, type Server} from 'node:http';
+import type {Server} from 'node:http';
 
 import type {PoolConfig} from 'pg';
 import {type Logger, pino} from 'pino';
@@ -8,6 +8,7 @@ import {createApp} from './createApp.js';
 import {assertMigrated} from './database/migrations.js';
 import {createPool} from './database/pool.js';
 import type {ReceiptVerifiers} from './entitlements/ReceiptVerifier.js';
+import {createHttpServer} from './http/createHttpServer.js';
 import {getServerUrl} from './http/getServerUrl.js';
 import {createRoutingEngine} from './routing/routingEngine.js';
 import {runCommand} from './runCommand.js';
@@ -44,7 +45,7 @@ export async function startServer(
   const pool = createPool(settings.databaseUrl, REQUEST_POOL_OPTIONS);
   const routingEngine = createRoutingEngine({pool, dataDirectory});
   const tileService = createTileService({pool, dataDirectory});
-  const server = createServer(
+  const server = createHttpServer(
     createApp({
       settings,
       logger,

@@ -1,7 +1,5 @@
 import {fileURLToPath} from 'node:url';
-import {constants as zlibConstants} from 'node:zlib';
 
-import compression from 'compression';
 import express, {type Express, type Router} from 'express';
 import {middleware as createOpenApiValidator} from 'express-openapi-validator';
 import helmet from 'helmet';
@@ -18,19 +16,6 @@ export const OPENAPI_PATH = fileURLToPath(
 );
 const MAX_BODY_BYTES = 32 * 1024;
 
-/** Each chunk of output costs a round trip to a worker thread and a socket write. */
-const COMPRESSED_CHUNK_BYTES = 64 * 1024;
-
-// Restroom JSON is so repetitive that higher levels add CPU time for almost no saving.
-const COMPRESSION_OPTIONS = {
-  level: 2,
-  chunkSize: COMPRESSED_CHUNK_BYTES,
-  brotli: {
-    chunkSize: COMPRESSED_CHUNK_BYTES,
-    params: {[zlibConstants.BROTLI_PARAM_QUALITY]: 1},
-  },
-};
-
 /** Wraps routers in the shared middleware. A handler only receives requests that match openapi.yaml. */
 export function createHttpApp(
   settings: Settings,
@@ -42,7 +27,6 @@ export function createHttpApp(
   app.use(createRequestLogger(logger));
   app.use(helmet());
   app.use(createRateLimiter(settings));
-  app.use(compression(COMPRESSION_OPTIONS));
   app.use(express.json({limit: MAX_BODY_BYTES}));
   app.use(
     createOpenApiValidator({

@@ -4,6 +4,7 @@ import type {Pool} from 'pg';
 
 import type {Coordinates} from '../apiTypes.js';
 import {createBoundedQueue} from '../boundedQueue.js';
+import {sendCompressedJson} from '../http/sendCompressedJson.js';
 import {getRestroomJsons} from '../restrooms/restroomQueries.js';
 import {findNearestPlaceName} from '../search/findNearestPlaceName.js';
 import type {TileService} from '../tiles/tileService.js';
@@ -56,7 +57,8 @@ export function createRegionsRouter(
       const regionJson = await queue.runTask(() =>
         getRegionJson(pool, tileService, request.query.geohash),
       );
-      response.type('json').set('Cache-Control', 'no-cache').send(regionJson);
+      response.set('Cache-Control', 'no-cache');
+      await sendCompressedJson(response, regionJson);
     },
   );
 }

@@ -4,6 +4,7 @@ import type {Pool} from 'pg';
 import type {AddRestroomRequest} from '../apiTypes.js';
 import {sendContributionResult} from '../contributions/sendContributionResult.js';
 import type {JsonRequest} from '../http/JsonRequest.js';
+import {sendCompressedJson} from '../http/sendCompressedJson.js';
 import {addRestroom} from './addRestroom.js';
 import {encodeRestroomList} from './encodeRestroomList.js';
 import {getRestroomJsons} from './restroomQueries.js';
@@ -18,10 +19,8 @@ export function createRestroomsRouter(
 
   router.get('/restrooms', async (request: GetRestroomsRequest, response) => {
     const restroomJsons = await getRestroomJsons(pool, request.query.geohash);
-    response
-      .type('json')
-      .set('Cache-Control', 'no-cache')
-      .send(encodeRestroomList(restroomJsons));
+    response.set('Cache-Control', 'no-cache');
+    await sendCompressedJson(response, encodeRestroomList(restroomJsons));
   });
 
   router.post(

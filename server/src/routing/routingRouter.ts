@@ -1,9 +1,11 @@
 import {Router} from 'express';
 
+import {sendCompressedJson} from '../http/sendCompressedJson.js';
 import type {RoutingEngine} from './routingEngine.js';
 
 export function createRoutingRouter(routingEngine: RoutingEngine): Router {
   return Router().post('/route', async (request, response) => {
-    response.json({routes: await routingEngine.findRoutes(request.body)});
+    const routes = await routingEngine.findRoutes(request.body);
+    await sendCompressedJson(response, JSON.stringify({routes}));
   });
 }

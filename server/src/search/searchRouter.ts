@@ -1,12 +1,12 @@
 import {type Request, Router} from 'express';
 import type {Pool} from 'pg';
 
-import type {Place} from '../apiTypes.js';
+import {sendCompressedJson} from '../http/sendCompressedJson.js';
 import {searchPlaces} from './searchPlaces.js';
 
 type SearchRequest = Request<
   object,
-  {places: Place[]},
+  Buffer,
   never,
   {q: string; geohash?: string}
 >;
@@ -14,6 +14,7 @@ type SearchRequest = Request<
 export function createSearchRouter(pool: Pool): Router {
   return Router().get('/search', async (request: SearchRequest, response) => {
     const {q, geohash} = request.query;
-    response.json({places: await searchPlaces(pool, q, geohash)});
+    const places = await searchPlaces(pool, q, geohash);
+    await sendCompressedJson(response, JSON.stringify({places}));
   });
 }

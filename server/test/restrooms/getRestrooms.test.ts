@@ -64,18 +64,33 @@ describe('GET /restrooms', () => {
     expect(body).toMatchObject({status: 400, code: 'invalid_request'});
   });
 
-  it('compresses the response', async () => {
-    await Promise.all([insertRestroom(pool), insertRestroom(pool)]);
+  it.each([
+    ['gzip', 'gzip'],
+    ['gzip, deflate, br', 'br'],
+    ['br;q=0, gzip', 'gzip'],
+    ['identity', undefined],
+  ])(
+    'answers Accept-Encoding "%s" with %s',
+    async (acceptEncoding, expectedEncoding) => {
+      await Promise.all([insertRestroom(pool), insertRestroom(pool)]);
 
-    const {headers} = await api
-      .get(MELBOURNE_CELL_URL)
-      .set('Accept-Encoding', 'gzip');
+      const {headers, body} = await api
+        .get(MELBOURNE_CELL_URL)
+        .set('Accept-Encoding', acceptEncoding);
 
-    expect(headers['content-encoding']).toBe('gzip');
+      expect(headers['content-encoding']).toBe(expectedEncoding);
+      expect(body.restrooms).toHaveLength(2);
+    },
+  );
+
+  it('tells caches that the body depends on Accept-Encoding', async () => {
+    const {headers} = await api.get(MELBOURNE_CELL_URL);
+
+    expect(headers.vary).toBe('Accept-Encoding');
   });
 
   it('answers 304 while the cell is unchanged', async () => {
-    await insertRestroom(pool);
+    await Promise.all([insertRestroom(pool), insertRestroom(pool)]);
     const {etag = ''} = (await api.get(MELBOURNE_CELL_URL)).headers;
 
     const {status} = await api
