@@ -2,7 +2,7 @@ import PQueue from 'p-queue';
 
 import {ApiError} from './http/ApiError.js';
 
-type QueueLimits = {
+export type QueueLimits = {
   /** Identifies the queue in the error and the log. */
   name: string;
   concurrency: number;

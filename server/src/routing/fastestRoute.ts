@@ -9,9 +9,9 @@ const WALKING_METERS_PER_SECOND = WALKING_SPEED_KMH / 3.6;
 
 // Without a limit on detours, one unreachable destination makes the matrix search the whole graph.
 const MAX_DETOUR_FACTOR = 1.5;
-const DETOUR_ALLOWANCE_METERS = 500;
+const DETOUR_ALLOWANCE_METERS = 1000;
 
-type RouteSearch = {
+export type RouteSearch = {
   network: Network;
   trip: Trip<SnappedWaypoint>;
   variant: RouteVariant;
@@ -78,31 +78,33 @@ async function getMatrixSeconds({
   return requestDurations(network, origin, destinations, maxPathMeters);
 }
 
-/** Returns the reachable destinations, fastest first. One that the matrix misses gets its own search. */
+/** A destination that the matrix missed gets its own search. Returns null if it is unreachable. */
+async function createCandidate(
+  search: RouteSearch,
+  destination: Candidate['destination'],
+  networkSeconds: number | null | undefined,
+): Promise<Candidate | null> {
+  if (typeof networkSeconds === 'number') {
+    return {
+      destination,
+      durationSeconds: getTotalSeconds(networkSeconds, destination),
+    };
+  }
+  const path = await findPath(search, destination);
+  return path && {destination, durationSeconds: path.durationSeconds, path};
+}
+
+/** Returns the reachable destinations, fastest first. */
 async function rankDestinations(search: RouteSearch): Promise<Candidate[]> {
   const matrixSeconds = await getMatrixSeconds(search);
-  const candidates: Candidate[] = [];
-  for (const [targetIndex, destination] of search.trip.destinations.entries()) {
-    const networkSeconds = matrixSeconds[targetIndex];
-    if (typeof networkSeconds === 'number') {
-      candidates.push({
-        destination,
-        durationSeconds: getTotalSeconds(networkSeconds, destination),
-      });
-      continue;
-    }
-    const path = await findPath(search, destination);
-    if (path) {
-      candidates.push({
-        destination,
-        durationSeconds: path.durationSeconds,
-        path,
-      });
-    }
-  }
-  return candidates.sort(
-    (left, right) => left.durationSeconds - right.durationSeconds,
+  const candidates = await Promise.all(
+    search.trip.destinations.map((destination, targetIndex) =>
+      createCandidate(search, destination, matrixSeconds[targetIndex]),
+    ),
   );
+  return candidates
+    .filter(candidate => candidate !== null)
+    .sort((left, right) => left.durationSeconds - right.durationSeconds);
 }
 
 /** Returns the route to the destination that takes the least time, or null if none is reachable. */

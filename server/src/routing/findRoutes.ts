@@ -1,5 +1,3 @@
-import type {Actor} from '@valhallajs/valhallajs';
-
 import type {Route, RouteRequest} from '../apiTypes.js';
 import {ApiError} from '../http/ApiError.js';
 import {
@@ -7,18 +5,29 @@ import {
   STEP_FREE_COSTING,
   WALKING_COSTING,
 } from './costings.js';
-import {findFastestRoute} from './fastestRoute.js';
+import {findFastestRoute, type RouteSearch} from './fastestRoute.js';
 import {createStepFreeTrip, snapTrip, type Trip} from './snapping.js';
+import type {CallRunner} from './valhalla.js';
+
+async function findStepFreeRoute(
+  walkingSearch: RouteSearch,
+): Promise<Route | null> {
+  const network = {...walkingSearch.network, costing: STEP_FREE_COSTING};
+  const trip = await snapTrip(network, createStepFreeTrip(walkingSearch.trip));
+  return (
+    trip &&
+    findFastestRoute({...walkingSearch, network, trip, variant: 'stepFree'})
+  );
+}
 
 /** Returns the fastest route and, for walking, the step-free route if one exists. */
 export async function findRoutes(
-  actor: Actor,
+  runCall: CallRunner,
   trip: Trip,
   {mode, destinations, language = 'en'}: RouteRequest,
 ): Promise<Route[]> {
-  const options = {language, destinationCount: destinations.length};
   const network = {
-    actor,
+    runCall,
     costing: mode === 'walking' ? WALKING_COSTING : DRIVING_COSTING,
   };
   const snappedTrip = await snapTrip(network, trip);
@@ -28,34 +37,23 @@ export async function findRoutes(
       `origin is more than ${trip.origin.maxSnapMeters} m from any way open to ${mode}`,
     );
   }
-  const fastestRoute = await findFastestRoute({
-    ...options,
+  const search: RouteSearch = {
     network,
     trip: snappedTrip,
     variant: 'fastest',
-  });
+    language,
+    destinationCount: destinations.length,
+  };
+  // The step-free search has more calls to make, so it is queued first.
+  const [stepFreeRoute, fastestRoute] = await Promise.all([
+    mode === 'walking' ? findStepFreeRoute(search) : null,
+    findFastestRoute(search),
+  ]);
   if (!fastestRoute) {
     throw new ApiError(
       'no_route',
       `No destination is reachable from origin by ${mode}`,
     );
   }
-  if (mode === 'driving') {
-    return [fastestRoute];
-  }
-
-  const stepFreeNetwork = {actor, costing: STEP_FREE_COSTING};
-  const stepFreeTrip = await snapTrip(
-    stepFreeNetwork,
-    createStepFreeTrip(snappedTrip),
-  );
-  const stepFreeRoute =
-    stepFreeTrip &&
-    (await findFastestRoute({
-      ...options,
-      network: stepFreeNetwork,
-      trip: stepFreeTrip,
-      variant: 'stepFree',
-    }));
   return stepFreeRoute ? [fastestRoute, stepFreeRoute] : [fastestRoute];
 }

@@ -1,7 +1,8 @@
+import PQueue from 'p-queue';
 import type {Pool} from 'pg';
 
 import type {Route, RouteRequest} from '../apiTypes.js';
-import {createBoundedQueue} from '../boundedQueue.js';
+import {createBoundedQueue, type QueueLimits} from '../boundedQueue.js';
 import {watchActiveGraph} from './activeGraph.js';
 import {findRoutes} from './findRoutes.js';
 import {createTrip, isLongTrip} from './travelLimits.js';
@@ -19,6 +20,14 @@ const LONG_TRIP_LIMITS = {
   maxWaitingCount: 4,
 };
 
+/** A trip's calls run in parallel, so the limit on trips is also applied to their calls. */
+function createQueues(limits: QueueLimits) {
+  return {
+    trips: createBoundedQueue(limits),
+    calls: new PQueue({concurrency: limits.concurrency}),
+  };
+}
+
 export type RoutingEngine = {
   findRoutes: (request: RouteRequest) => Promise<Route[]>;
   /** Resolves when the accepted requests have finished. */
@@ -33,22 +42,25 @@ export function createRoutingEngine({
   dataDirectory: string;
 }): RoutingEngine {
   const graph = watchActiveGraph(pool, dataDirectory);
-  const shortTripQueue = createBoundedQueue(SHORT_TRIP_LIMITS);
-  const longTripQueue = createBoundedQueue(LONG_TRIP_LIMITS);
+  const shortTripQueues = createQueues(SHORT_TRIP_LIMITS);
+  const longTripQueues = createQueues(LONG_TRIP_LIMITS);
 
   return {
     async findRoutes(request) {
       const trip = createTrip(request);
-      const queue = isLongTrip(trip) ? longTripQueue : shortTripQueue;
-      return queue.runTask(async () =>
-        findRoutes(await graph.getActor(), trip, request),
-      );
+      const {trips, calls} = isLongTrip(trip)
+        ? longTripQueues
+        : shortTripQueues;
+      return trips.runTask(async () => {
+        const actor = await graph.getActor();
+        return findRoutes(call => calls.add(() => call(actor)), trip, request);
+      });
     },
     async close() {
       graph.close();
       await Promise.all([
-        shortTripQueue.waitUntilIdle(),
-        longTripQueue.waitUntilIdle(),
+        shortTripQueues.trips.waitUntilIdle(),
+        longTripQueues.trips.waitUntilIdle(),
       ]);
     },
   };

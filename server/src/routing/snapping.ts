@@ -7,6 +7,9 @@ const MIN_STEP_FREE_TOLERANCE_METERS = 1;
 /** Valhalla's wheelchair profile does not search farther. */
 const MAX_STEP_FREE_DISTANCE_METERS = 10_000;
 
+/** Half of an Emergency request's points, so that two threads snap them. */
+const SNAP_BATCH_SIZE = 11;
+
 /** `snapMeters` is the distance between the point and the connected network. */
 export type SnappedWaypoint = Waypoint & {snapMeters: number};
 
@@ -22,7 +25,13 @@ export async function snapTrip(
   trip: Trip,
 ): Promise<Trip<SnappedWaypoint> | null> {
   const waypoints = [trip.origin, ...trip.destinations];
-  const snapPointLists = await requestSnapPoints(network, waypoints);
+  const batches = [
+    waypoints.slice(0, SNAP_BATCH_SIZE),
+    waypoints.slice(SNAP_BATCH_SIZE),
+  ].filter(batch => batch.length > 0);
+  const snapPointLists = (
+    await Promise.all(batches.map(batch => requestSnapPoints(network, batch)))
+  ).flat();
 
   function snapWaypoint<Endpoint extends Waypoint>(waypoint: Endpoint) {
     const snapPoints = snapPointLists[waypoints.indexOf(waypoint)] ?? [];

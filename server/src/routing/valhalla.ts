@@ -52,8 +52,13 @@ export type Waypoint = {
   usesNearestEdge?: boolean;
 };
 
+/** Runs one Valhalla call as soon as a worker thread is available for it. */
+export type CallRunner = (
+  call: (actor: Actor) => Promise<unknown>,
+) => Promise<unknown>;
+
 /** The graph as one kind of traveller can use it. */
-export type Network = {actor: Actor; costing: Costing};
+export type Network = {runCall: CallRunner; costing: Costing};
 
 function toLocation({point, maxSnapMeters, usesNearestEdge}: Waypoint) {
   return {
@@ -66,13 +71,15 @@ function toLocation({point, maxSnapMeters, usesNearestEdge}: Waypoint) {
 
 /** Returns the points on edges at which a route from or to each waypoint can start or end. */
 export async function requestSnapPoints(
-  {actor, costing}: Network,
+  {runCall, costing}: Network,
   waypoints: Waypoint[],
 ): Promise<Coordinates[][]> {
-  const response = await actor.locate({
-    ...costing,
-    locations: waypoints.map(toLocation),
-  });
+  const response = await runCall(actor =>
+    actor.locate({
+      ...costing,
+      locations: waypoints.map(toLocation),
+    }),
+  );
   return locateSchema.parse(response).map(({edges}) =>
     (edges ?? []).map(edge => ({
       lat: edge.correlated_lat,
@@ -83,33 +90,37 @@ export async function requestSnapPoints(
 
 /** Returns the seconds to each target, or null. Rejects if any waypoint has no snap point. */
 export async function requestDurations(
-  {actor, costing}: Network,
+  {runCall, costing}: Network,
   source: Waypoint,
   targets: Waypoint[],
   maxPathMeters: number,
 ): Promise<(number | null)[]> {
-  const response = await actor.matrix({
-    ...costing,
-    sources: [toLocation(source)],
-    targets: targets.map(toLocation),
-    expansion_max_distance: Math.ceil(maxPathMeters),
-    verbose: false,
-  });
+  const response = await runCall(actor =>
+    actor.matrix({
+      ...costing,
+      sources: [toLocation(source)],
+      targets: targets.map(toLocation),
+      expansion_max_distance: Math.ceil(maxPathMeters),
+      verbose: false,
+    }),
+  );
   return matrixSchema.parse(response).sources_to_targets.durations[0];
 }
 
 /** Returns null when no path exists. */
 export async function requestLeg(
-  {actor, costing}: Network,
+  {runCall, costing}: Network,
   waypoints: [Waypoint, Waypoint],
   language: string,
 ): Promise<Leg | null> {
   try {
-    const response = await actor.route({
-      ...costing,
-      locations: waypoints.map(toLocation),
-      language,
-    });
+    const response = await runCall(actor =>
+      actor.route({
+        ...costing,
+        locations: waypoints.map(toLocation),
+        language,
+      }),
+    );
     return routeSchema.parse(response).trip.legs[0];
   } catch (error) {
     if (unreachableErrorSchema.safeParse(error).success) {
