@@ -73,11 +73,11 @@ export function useRestroomsInCells(cells: readonly string[]) {
   const restrooms = useMemo(
     () =>
       mergeRestrooms([
-        ...queuedRestrooms.filter(restroom =>
+        queuedRestrooms.filter(restroom =>
           cells.includes(getRestroomCell(restroom)),
         ),
-        ...(saved.restrooms ?? []),
-        ...cells.flatMap(cell => server.snapshots.get(cell)?.restrooms ?? []),
+        saved.restrooms ?? [],
+        ...cells.map(cell => server.snapshots.get(cell)?.restrooms ?? []),
       ]),
     [cells, queuedRestrooms, saved.restrooms, server.snapshots],
   );

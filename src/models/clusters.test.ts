@@ -54,6 +54,24 @@ describe('getMapItems', () => {
     expect(getMapItems(restrooms, [], largeViewport).length).toBeLessThan(100);
   });
 
+  it('counts every restroom once when it joins clusters to stay under the limit', () => {
+    const restrooms = Array.from({length: 1000}, (_, index) =>
+      createRestroom(offsetPosition(index, index * 137.5)),
+    );
+    const largeViewport = {
+      ...createViewport({center: USER_POSITION, zoom: 13}),
+      zoom: 16,
+    };
+
+    const shownRestrooms = getMapItems(restrooms, [], largeViewport).flatMap(
+      item => (item.kind === 'pin' ? [item.restroom] : item.restrooms),
+    );
+
+    expect(shownRestrooms.map(({id}) => id).sort()).toEqual(
+      restrooms.map(({id}) => id).sort(),
+    );
+  });
+
   it('omits the restrooms outside the viewport', () => {
     const center = offsetPosition(20_000);
     const restroom = createRestroom(center);

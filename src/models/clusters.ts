@@ -1,9 +1,15 @@
+import memoizeOne from 'memoize-one';
+
 import type {Attribute, Coordinates, Restroom} from './apiTypes';
 import {expandToGrid} from './cells';
-import {type ConfidenceLevel, getConfidenceLevel} from './confidence';
+import {
+  type ConfidenceLevel,
+  countGreen,
+  getConfidenceLevel,
+} from './confidence';
 import {
   type Bounds,
-  isInBounds,
+  createBoundsPredicate,
   toCoordinates,
   type Viewport,
 } from './geometry';
@@ -16,7 +22,7 @@ const CLUSTER_RADIUS_PT = 48;
 const BLOCK_SIZE_TILES = 2;
 
 /** Up to this zoom, most loaded restrooms are on screen, so they are all grouped once and reused by each pan. */
-const MAX_CACHED_ZOOM = 14;
+const MAX_CACHED_ZOOM = 13;
 
 /** Restrooms that still overlap at this zoom are too close to separate on the map. */
 export const MAX_CLUSTER_ZOOM = 19;
@@ -58,40 +64,46 @@ function createMapItem(
     coordinates: toCoordinates(first),
     restrooms,
     restroomCount,
-    greenCount: restrooms.filter(
-      restroom => getConfidenceLevel(restroom, needs) === 'green',
-    ).length,
+    greenCount: countGreen(restrooms, needs),
   };
 }
 
-const groupCache = new WeakMap<
-  readonly Restroom[],
-  Map<number, Group<Restroom>[]>
->();
+const groupAllRestrooms = memoizeOne(groupNearbyItems<Restroom>);
 
 function getGroups(
   restrooms: readonly Restroom[],
   bounds: Bounds,
   zoom: number,
 ): Group<Restroom>[] {
-  if (zoom > MAX_CACHED_ZOOM) {
-    // Grouping whole blocks keeps a short pan from regrouping the restrooms on screen.
-    const blockBounds = expandToGrid(
-      bounds,
-      (BLOCK_SIZE_TILES * 360) / 2 ** zoom,
-    );
-    const nearby = restrooms.filter(restroom =>
-      isInBounds(restroom, blockBounds),
-    );
-    return groupNearbyItems(nearby, CLUSTER_RADIUS_PT, zoom);
+  if (zoom <= MAX_CACHED_ZOOM) {
+    return groupAllRestrooms(restrooms, CLUSTER_RADIUS_PT, zoom);
   }
-  const groupsByZoom =
-    groupCache.get(restrooms) ?? new Map<number, Group<Restroom>[]>();
-  const groups =
-    groupsByZoom.get(zoom) ??
-    groupNearbyItems(restrooms, CLUSTER_RADIUS_PT, zoom);
-  groupCache.set(restrooms, groupsByZoom.set(zoom, groups));
-  return groups;
+  // Grouping whole blocks keeps a short pan from regrouping the restrooms on screen.
+  const blockBounds = expandToGrid(
+    bounds,
+    (BLOCK_SIZE_TILES * 360) / 2 ** zoom,
+  );
+  const nearby = restrooms.filter(createBoundsPredicate(blockBounds));
+  return groupNearbyItems(nearby, CLUSTER_RADIUS_PT, zoom);
+}
+
+/** Joins whole groups, which is much less work than grouping their restrooms again. */
+function joinNearbyGroups(
+  groups: Group<Restroom>[],
+  zoom: number,
+): Group<Restroom>[] {
+  const anchors = groups.map(group => ({
+    lat: group[0].lat,
+    lng: group[0].lng,
+    group,
+  }));
+  return groupNearbyItems(anchors, CLUSTER_RADIUS_PT, zoom).map(
+    ([first, ...others]) => {
+      const joined: Group<Restroom> = [...first.group];
+      others.forEach(({group}) => joined.push(...group));
+      return joined;
+    },
+  );
 }
 
 export function getMapItems(
@@ -99,13 +111,16 @@ export function getMapItems(
   needs: readonly Attribute[],
   viewport: Viewport,
 ): MapItem[] {
+  const isVisible = createBoundsPredicate(viewport.bounds);
+  const createItems = (groups: Group<Restroom>[], zoom: number): MapItem[] => {
+    const visibleGroups = groups.filter(group => group.some(isVisible));
+    // Groups off the screen are joined too, so that a short pan changes no cluster.
+    return visibleGroups.length > MAX_ITEM_COUNT
+      ? createItems(joinNearbyGroups(groups, zoom - 1), zoom - 1)
+      : visibleGroups.map(group => createMapItem(group, needs));
+  };
   const zoom = Math.min(Math.round(viewport.zoom), MAX_CLUSTER_ZOOM);
-  const groups = getGroups(restrooms, viewport.bounds, zoom).filter(group =>
-    group.some(restroom => isInBounds(restroom, viewport.bounds)),
-  );
-  return groups.length > MAX_ITEM_COUNT
-    ? getMapItems(restrooms, needs, {...viewport, zoom: zoom - 1})
-    : groups.map(group => createMapItem(group, needs));
+  return createItems(getGroups(restrooms, viewport.bounds, zoom), zoom);
 }
 
 /** The first zoom level past `currentZoom` that splits `cluster`, or Infinity when none does. */

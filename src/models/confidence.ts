@@ -21,6 +21,15 @@ export function getConfidenceLevel(
   return isListedAsPrivate ? 'purpleOutlined' : 'blue';
 }
 
+export function countGreen(
+  restrooms: readonly Restroom[],
+  needs: readonly Attribute[],
+): number {
+  return restrooms.filter(
+    restroom => getConfidenceLevel(restroom, needs) === 'green',
+  ).length;
+}
+
 export function getLastConfirmedAtMs(restroom: Restroom): number | null {
   const timestamps = restroom.tallies.map(tally =>
     Date.parse(tally.lastConfirmedAt),

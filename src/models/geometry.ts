@@ -32,9 +32,12 @@ export function getDistanceMeters(from: Coordinates, to: Coordinates): number {
   return distance(toLngLat(from), toLngLat(to), {units: 'meters'});
 }
 
-export function isInBounds(
-  {lat, lng}: Coordinates,
-  [west, south, east, north]: Bounds,
-): boolean {
-  return lat >= south && lat <= north && lng >= west && lng <= east;
+/** A test of whether a point is in the bounds, made once for thousands of points. */
+export function createBoundsPredicate([west, south, east, north]: Bounds) {
+  return ({lat, lng}: Coordinates): boolean =>
+    lat >= south && lat <= north && lng >= west && lng <= east;
+}
+
+export function isInBounds(point: Coordinates, bounds: Bounds): boolean {
+  return createBoundsPredicate(bounds)(point);
 }

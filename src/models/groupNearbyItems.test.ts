@@ -1,4 +1,7 @@
+import fc from 'fast-check';
+
 import {offsetPosition, USER_POSITION} from '../../test/builders';
+import {getDistanceMeters} from './geometry';
 import {groupNearbyItems} from './groupNearbyItems';
 
 // At this latitude and zoom, the radius is 75.5 m.
@@ -31,4 +34,29 @@ it('measures from the first item of a group, so a line of items is not one group
     items.slice(0, 2),
     items.slice(2),
   ]);
+});
+
+it('never starts a group inside the radius of another, wherever the grid squares fall', () => {
+  const offsets = fc.array(fc.tuple(fc.nat(500), fc.nat(359)), {
+    minLength: 20,
+    maxLength: 60,
+  });
+
+  fc.assert(
+    fc.property(offsets, pairs => {
+      const items = pairs.map(([meters, degrees]) =>
+        offsetPosition(meters, degrees),
+      );
+
+      const firstItems = groupNearbyItems(items, RADIUS_PT, ZOOM).map(
+        ([first]) => first,
+      );
+
+      const distancesMeters = firstItems.flatMap((item, index) =>
+        firstItems.slice(0, index).map(other => getDistanceMeters(item, other)),
+      );
+      expect(Math.min(...distancesMeters)).toBeGreaterThan(75);
+    }),
+    {seed: 1},
+  );
 });

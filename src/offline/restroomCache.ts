@@ -82,11 +82,15 @@ export const cacheRestroomAtom = atom(null, (get, set, restroom: Restroom) => {
   });
 });
 
-/** Combines restrooms by id. A later one replaces an earlier one. */
-export function mergeRestrooms(restrooms: readonly Restroom[]): Restroom[] {
-  return [
-    ...new Map(restrooms.map(restroom => [restroom.id, restroom])).values(),
-  ];
+/** Combines `lists` by id. A later restroom replaces an earlier one. */
+export function mergeRestrooms(
+  lists: ReadonlyArray<readonly Restroom[]>,
+): Restroom[] {
+  const restroomsById = new Map<string, Restroom>();
+  for (const restrooms of lists) {
+    restrooms.forEach(restroom => restroomsById.set(restroom.id, restroom));
+  }
+  return [...restroomsById.values()];
 }
 
 /** What the phone has saved for `cells`, using the newer of the cache and an offline region. */
@@ -103,8 +107,8 @@ export function getSavedRestrooms(
     ),
   );
   return mergeRestrooms([
-    ...cells.flatMap(cell => regionSnapshots.get(cell)?.restrooms ?? []),
-    ...cache.restrooms.filter(restroom =>
+    ...cells.map(cell => regionSnapshots.get(cell)?.restrooms ?? []),
+    cache.restrooms.filter(restroom =>
       newerCachedCells.has(getRestroomCell(restroom)),
     ),
   ]);

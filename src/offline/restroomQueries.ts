@@ -104,7 +104,7 @@ export const applyRestroomUpdateAtom = atom(
       snapshot =>
         snapshot && {
           ...snapshot,
-          restrooms: mergeRestrooms([...snapshot.restrooms, restroom]),
+          restrooms: mergeRestrooms([snapshot.restrooms, [restroom]]),
         },
     );
     set(cacheRestroomAtom, restroom);

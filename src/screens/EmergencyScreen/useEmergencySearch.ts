@@ -81,7 +81,7 @@ export function useEmergencySearch() {
   const selectCandidates = useCallback<SelectCandidates>(
     origin =>
       selectEmergencyCandidates(
-        mergeRestrooms([...(saved.restrooms ?? []), ...restrooms]),
+        mergeRestrooms([saved.restrooms ?? [], restrooms]),
         origin,
         {userKey, nowMs: Date.now()},
       ),

@@ -6,7 +6,7 @@ import {activeCategoryFilterAtom, isNeedsFilterOnAtom} from '@/atoms/map';
 import {needsAtom} from '@/atoms/profile';
 import type {Restroom} from '@/models/apiTypes';
 import {matchesCategoryFilter, matchesNeeds} from '@/models/filters';
-import {isInBounds, type Viewport} from '@/models/geometry';
+import {createBoundsPredicate, type Viewport} from '@/models/geometry';
 
 // Only "open now" depends on the time. Without it, the clock must not rebuild the clusters each minute.
 const filterTimeMsAtom = atom(get =>
@@ -38,8 +38,9 @@ export function useFilteredRestrooms(
   );
 
   return useMemo(() => {
-    const isVisible = (restroom: Restroom) =>
-      viewport !== null && isInBounds(restroom, viewport.bounds);
+    const isVisible = viewport
+      ? createBoundsPredicate(viewport.bounds)
+      : () => false;
     const visibleRestrooms = matching.filter(isVisible);
     const visibleInCategoryCount = inCategory.filter(isVisible).length;
     return {

@@ -28,7 +28,7 @@ export function useMapRestrooms(viewport: Viewport | null) {
   }
   const nearbyCells = positionCell ? getSurroundingCells(positionCell) : [];
 
-  // A pan within the same cells keeps `cells`, and so the cluster index.
+  // A pan within the same cells keeps `cells`, and so the cached clusters.
   const cellsKey = [...new Set([...shownCells, ...nearbyCells])].sort().join();
   const cells = useMemo(() => cellsKey.split(',').filter(Boolean), [cellsKey]);
   const {restrooms, serverSnapshots, isLoading, isError} =
