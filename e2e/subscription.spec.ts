@@ -14,6 +14,10 @@ test('check 8: a new subscriber’s vote has weight 2', async ({app, page}) => {
   await app.open({controls: {position}});
   await page.getByRole('button', {name: 'Filter'}).click();
   await page.getByRole('button', {name: 'Subscribe'}).click();
+  await page
+    .getByRole('dialog', {name: 'Filter'})
+    .getByRole('button', {name: 'Close'})
+    .click();
   await page.getByRole('dialog').waitFor({state: 'detached'});
 
   await openDetail(page, 'Roadhouse');

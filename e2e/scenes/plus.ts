@@ -36,7 +36,6 @@ export const plusTours: Record<string, Tour> = {
     await page
       .getByText(t('subscription:activated'))
       .waitFor({state: 'hidden'});
-    await pressControl(t('map:filter.title'));
     await pressControl(t('restroom:roomType.family'), 'checkbox');
     await showScene('map-filter', t('map:filter.roomType'));
     await driver.pressClose();

@@ -28,4 +28,5 @@ export const isSubscriberAtom = atom(get => {
   );
 });
 
-export const isUpgradeSheetOpenAtom = atom(false);
+/** Null while the upgrade sheet is closed. `lockedAction` runs if Plus starts while it is open. */
+export const upgradePromptAtom = atom<{lockedAction?: () => void} | null>(null);

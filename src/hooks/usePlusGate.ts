@@ -1,19 +1,20 @@
 import {useAtomValue, useSetAtom} from 'jotai';
 import {useTranslation} from 'react-i18next';
 
-import {isSubscriberAtom, isUpgradeSheetOpenAtom} from '@/atoms/subscription';
+import {isSubscriberAtom, upgradePromptAtom} from '@/atoms/subscription';
 
 export function usePlusGate() {
   const {t} = useTranslation();
   const isSubscriber = useAtomValue(isSubscriberAtom);
-  const setIsUpgradeSheetOpen = useSetAtom(isUpgradeSheetOpenAtom);
+  const setUpgradePrompt = useSetAtom(upgradePromptAtom);
   return {
     /** Marks a row that is locked to subscribers. Undefined for a subscriber. */
     lockedBadge: isSubscriber
       ? undefined
       : ({label: t('plus'), tone: 'warning'} as const),
-    /** Runs `action` for a subscriber, and opens the upgrade sheet for anyone else. */
+    openUpgradeSheet: () => setUpgradePrompt({}),
+    /** Runs `action` for a subscriber. Anyone else gets the upgrade sheet, and `action` runs once they subscribe. */
     runIfSubscriber: (action: () => void) =>
-      isSubscriber ? action() : setIsUpgradeSheetOpen(true),
+      isSubscriber ? action() : setUpgradePrompt({lockedAction: action}),
   };
 }

@@ -2,7 +2,7 @@ import {useSetAtom} from 'jotai';
 import {useState} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
 
-import {isUpgradeSheetOpenAtom} from '@/atoms/subscription';
+import {upgradePromptAtom} from '@/atoms/subscription';
 import {QuickHideLayer} from '@/components/discretion/QuickHideLayer';
 
 import {AppNavigation} from './AppNavigation';
@@ -13,11 +13,11 @@ export function RecoverableNavigation() {
   const [restartState, setRestartState] = useState<{
     routes: {name: RestartRoute}[];
   }>();
-  const setIsUpgradeSheetOpen = useSetAtom(isUpgradeSheetOpenAtom);
+  const setUpgradePrompt = useSetAtom(upgradePromptAtom);
 
   function restartNavigation(name: RestartRoute): void {
     // The store outlives a crash, so the sheet would reopen over Emergency.
-    setIsUpgradeSheetOpen(false);
+    setUpgradePrompt(null);
     setRestartState({routes: [{name}]});
   }
 

@@ -23,6 +23,29 @@ it('buys the chosen plan at the store’s price', async () => {
   expect(billing.activePurchase?.receipt).toContain('monthly');
 });
 
+it('continues with the locked action after a purchase', async () => {
+  await renderApp();
+  await pressControl('Filter');
+
+  await pressControl('Subscribe');
+
+  expect(await screen.findByText('Room type')).toBeOnTheScreen();
+});
+
+it('drops the locked action when the sheet is closed before Plus starts', async () => {
+  const {billing} = await renderApp();
+  await pressControl('Filter');
+  await pressControl('Close');
+
+  act(() => billing.emitPurchase(createFakePurchase('yearly')));
+  await pressControl('Settings');
+  await findActivePlusCard();
+
+  expect(
+    screen.queryByText('Room type', {includeHiddenElements: true}),
+  ).not.toBeOnTheScreen();
+});
+
 it('acknowledges a verified purchase', async () => {
   const {billing} = await renderUpgradeSheet();
 

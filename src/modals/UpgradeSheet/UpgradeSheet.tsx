@@ -1,7 +1,8 @@
 import {useAtom, useAtomValue} from 'jotai';
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {isSubscriberAtom, isUpgradeSheetOpenAtom} from '@/atoms/subscription';
+import {isSubscriberAtom, upgradePromptAtom} from '@/atoms/subscription';
 import {BenefitList} from '@/components/subscription/BenefitList';
 import {AppLogo} from '@/components/ui/AppLogo';
 import {Sheet} from '@/components/ui/Sheet';
@@ -11,12 +12,20 @@ import {LegalLinks} from './LegalLinks';
 
 export function UpgradeSheet() {
   const {t} = useTranslation('subscription');
-  const [isOpen, setIsOpen] = useAtom(isUpgradeSheetOpenAtom);
+  const [prompt, setPrompt] = useAtom(upgradePromptAtom);
   const isSubscriber = useAtomValue(isSubscriberAtom);
-  const closeSheet = () => setIsOpen(false);
+  const closeSheet = () => setPrompt(null);
+
+  useEffect(() => {
+    if (prompt && isSubscriber) {
+      setPrompt(null);
+      prompt.lockedAction?.();
+    }
+  }, [isSubscriber, prompt, setPrompt]);
+
   return (
     <Sheet
-      isOpen={isOpen && !isSubscriber}
+      isOpen={prompt !== null}
       leading={<AppLogo size={48} />}
       subtitle={t('alwaysFree')}
       title={t('title')}

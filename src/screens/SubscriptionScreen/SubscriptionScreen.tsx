@@ -1,13 +1,9 @@
-import {useAtomValue, useSetAtom} from 'jotai';
+import {useAtomValue} from 'jotai';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import {useTranslation} from 'react-i18next';
 
-import {
-  entitlementAtom,
-  isSubscriberAtom,
-  isUpgradeSheetOpenAtom,
-} from '@/atoms/subscription';
+import {entitlementAtom, isSubscriberAtom} from '@/atoms/subscription';
 import {BenefitList} from '@/components/subscription/BenefitList';
 import {PurchaseNotice} from '@/components/subscription/PurchaseNotice';
 import {usePurchase} from '@/components/subscription/usePurchase';
@@ -16,6 +12,7 @@ import {Notice} from '@/components/ui/Notice';
 import {Page} from '@/components/ui/Page';
 import {SectionHeading} from '@/components/ui/SectionHeading';
 import {useFormatters} from '@/hooks/useFormatters';
+import {usePlusGate} from '@/hooks/usePlusGate';
 import {useToast} from '@/hooks/useToast';
 import {useServices} from '@/services/ServicesContext';
 
@@ -26,7 +23,7 @@ export function SubscriptionScreen() {
   const showToast = useToast();
   const entitlement = useAtomValue(entitlementAtom);
   const isSubscriber = useAtomValue(isSubscriberAtom);
-  const setIsUpgradeSheetOpen = useSetAtom(isUpgradeSheetOpenAtom);
+  const {openUpgradeSheet} = usePlusGate();
   const {restore, isRestoring, outcome} = usePurchase();
   const openStore = () =>
     billing
@@ -39,10 +36,7 @@ export function SubscriptionScreen() {
       {isSubscriber ? (
         <Button label={t('manage')} variant="secondary" onPress={openStore} />
       ) : (
-        <Button
-          label={t('resubscribe')}
-          onPress={() => setIsUpgradeSheetOpen(true)}
-        />
+        <Button label={t('resubscribe')} onPress={openUpgradeSheet} />
       )}
       <Button
         isLoading={isRestoring}

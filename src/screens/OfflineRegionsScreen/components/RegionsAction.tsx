@@ -1,13 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
-import {useAtomValue, useSetAtom} from 'jotai';
+import {useAtomValue} from 'jotai';
 import Info from 'lucide-react-native/icons/info';
 import Plus from 'lucide-react-native/icons/plus';
 import {useTranslation} from 'react-i18next';
 
 import {usedRegionSlotCountAtom} from '@/atoms/offlineRegions';
-import {isSubscriberAtom, isUpgradeSheetOpenAtom} from '@/atoms/subscription';
+import {isSubscriberAtom} from '@/atoms/subscription';
 import {Button} from '@/components/ui/Button';
 import {Notice} from '@/components/ui/Notice';
+import {usePlusGate} from '@/hooks/usePlusGate';
 import {MAX_REGION_COUNT} from '@/models/offlineRegion';
 
 export function RegionsAction() {
@@ -15,14 +16,9 @@ export function RegionsAction() {
   const navigation = useNavigation();
   const isSubscriber = useAtomValue(isSubscriberAtom);
   const usedCount = useAtomValue(usedRegionSlotCountAtom);
-  const setIsUpgradeSheetOpen = useSetAtom(isUpgradeSheetOpenAtom);
+  const {openUpgradeSheet} = usePlusGate();
   if (!isSubscriber) {
-    return (
-      <Button
-        label={t('getPlus')}
-        onPress={() => setIsUpgradeSheetOpen(true)}
-      />
-    );
+    return <Button label={t('getPlus')} onPress={openUpgradeSheet} />;
   }
   if (usedCount >= MAX_REGION_COUNT) {
     return <Notice icon={Info} message={t('limitReached')} />;

@@ -1,18 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
-import {useAtomValue, useSetAtom} from 'jotai';
+import {useAtomValue} from 'jotai';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {
-  entitlementAtom,
-  isSubscriberAtom,
-  isUpgradeSheetOpenAtom,
-} from '@/atoms/subscription';
+import {entitlementAtom, isSubscriberAtom} from '@/atoms/subscription';
 import {AppLogo} from '@/components/ui/AppLogo';
 import {Icon} from '@/components/ui/Icon';
 import {Text} from '@/components/ui/Text';
 import {Touchable} from '@/components/ui/Touchable';
+import {usePlusGate} from '@/hooks/usePlusGate';
 import {joinForSpeech} from '@/utils/joinText';
 
 export function PlusCard() {
@@ -22,7 +19,7 @@ export function PlusCard() {
   const subscriptionState = useAtomValue(isSubscriberAtom)
     ? 'active'
     : 'lapsed';
-  const setIsUpgradeSheetOpen = useSetAtom(isUpgradeSheetOpenAtom);
+  const {openUpgradeSheet} = usePlusGate();
   const description = t(hasEverSubscribed ? subscriptionState : 'offer');
   return (
     <Touchable
@@ -31,7 +28,7 @@ export function PlusCard() {
       onPress={() =>
         hasEverSubscribed
           ? navigation.navigate('Subscription')
-          : setIsUpgradeSheetOpen(true)
+          : openUpgradeSheet()
       }>
       <AppLogo size={42} />
       <View className="flex-1">
