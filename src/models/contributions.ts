@@ -33,6 +33,8 @@ export type Contribution = ContributionContent & {
   createdAtMs: number;
 };
 
+export type Addition = Extract<Contribution, {kind: 'newRestroom'}>;
+
 export interface Refusal {
   contribution: Contribution;
   /** A ProblemCode, or a code of a newer server. */
@@ -82,6 +84,16 @@ export function isPending(
   contributionId: string,
 ): boolean {
   return pending.some(({id}) => id === contributionId);
+}
+
+/** The contribution is a confirmation that waits for the user to move it to an existing restroom. */
+export function isHeld(
+  {refusals}: ContributionState,
+  contributionId: string,
+): boolean {
+  return refusals.some(
+    ({heldConfirmation}) => heldConfirmation?.id === contributionId,
+  );
 }
 
 export function findRefusal(

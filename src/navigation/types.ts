@@ -1,6 +1,7 @@
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
 import type {Coordinates, Place, Restroom} from '@/models/apiTypes';
+import type {Addition} from '@/models/contributions';
 
 export type RootStackParams = {
   Welcome: undefined;
@@ -11,7 +12,8 @@ export type RootStackParams = {
   RestroomDetail: {restroom: Restroom};
   Emergency: undefined;
   Directions: {restroom: Restroom};
-  AddRestroom: {coordinates: Coordinates} | undefined;
+  AddRestroom:
+    {coordinates?: Coordinates; refusedAddition?: Addition} | undefined;
   ConfirmDetails: {restroom: Restroom};
   ReportProblem: {restroom: Restroom};
   EditHours: {restroom: Restroom};

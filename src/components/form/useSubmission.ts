@@ -8,6 +8,7 @@ import {
   type Contribution,
   type ContributionContent,
   findRefusal,
+  isHeld,
   isPending,
   type Refusal,
 } from '@/models/contributions';
@@ -59,6 +60,9 @@ export function useSubmission(): Submission {
       return isOnline && sendStatus === 'sending' && !hasTimedOut
         ? 'sending'
         : 'queued';
+    }
+    if (isHeld(state, contributionId)) {
+      return 'queued';
     }
     return isSubmitted && !refusal ? 'accepted' : 'editing';
   }

@@ -26,7 +26,7 @@ export function AddRestroomScreen({route}: ScreenProps<'AddRestroom'>) {
     duplicate,
     duplicatePromptProps,
     submitRestroom,
-  } = useAddRestroomForm(route.params?.coordinates ?? null);
+  } = useAddRestroomForm(route.params);
   return (
     <Screen>
       <ScreenHeader exitKind="close" title={t('title')} />

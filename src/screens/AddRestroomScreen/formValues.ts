@@ -4,6 +4,7 @@ import type {
   KeyScheme,
   RoomType,
 } from '@/models/apiTypes';
+import {ATTRIBUTES} from '@/models/attributes';
 import type {NewRestroom} from '@/models/newRestroom';
 
 export interface AddRestroomValues {
@@ -24,6 +25,25 @@ export const EMPTY_VALUES: AddRestroomValues = {
   attributes: [],
   entranceInstructions: '',
 };
+
+export function toFormValues({
+  lat,
+  lng,
+  name,
+  roomType,
+  keyScheme,
+  listedAttributes,
+  entranceInstructions = '',
+}: NewRestroom): AddRestroomValues {
+  return {
+    position: {lat, lng},
+    name,
+    roomType,
+    keyScheme,
+    attributes: ATTRIBUTES.filter(attribute => listedAttributes[attribute]),
+    entranceInstructions,
+  };
+}
 
 export function toNewRestroom(
   {

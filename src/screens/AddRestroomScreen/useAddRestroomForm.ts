@@ -1,25 +1,36 @@
 import {StackActions} from '@react-navigation/native';
+import {useSetAtom} from 'jotai';
 import {useState} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 
 import {useContributionForm} from '@/components/form/useContributionForm';
-import type {Coordinates, Restroom} from '@/models/apiTypes';
+import type {Restroom} from '@/models/apiTypes';
+import {dismissRefusal} from '@/models/contributionTransitions';
 import {findDuplicate} from '@/models/newRestroom';
+import type {RootStackParams} from '@/navigation/types';
+import {contributionStateAtom} from '@/offline/contributionQueue';
 
 import {
   type AddRestroomValues,
   EMPTY_VALUES,
+  toFormValues,
   toNewRestroom,
 } from './formValues';
 import {useNearbyRestrooms} from './useNearbyRestrooms';
 
-export function useAddRestroomForm(droppedPin: Coordinates | null) {
+export function useAddRestroomForm({
+  coordinates,
+  refusedAddition,
+}: RootStackParams['AddRestroom'] = {}) {
   const {t} = useTranslation('contributions', {keyPrefix: 'add'});
   const {control, formState, handleSubmit} = useForm<AddRestroomValues>({
-    defaultValues: {...EMPTY_VALUES, position: droppedPin},
+    defaultValues: refusedAddition
+      ? toFormValues(refusedAddition.fields)
+      : {...EMPTY_VALUES, position: coordinates ?? null},
   });
+  const updateContributions = useSetAtom(contributionStateAtom);
   // The phone sets the position by itself, so that alone is nothing to ask about.
   const isDirty = Object.keys(formState.dirtyFields).some(
     fieldName => fieldName !== 'position',
@@ -40,6 +51,9 @@ export function useAddRestroomForm(droppedPin: Coordinates | null) {
         {id: form.contributionId, name: fields.name},
         {kind: 'newRestroom', fields},
       );
+      if (refusedAddition) {
+        updateContributions(state => dismissRefusal(state, refusedAddition.id));
+      }
     }
   });
 

@@ -5,13 +5,17 @@ import {
   offsetPosition,
   USER_POSITION,
 } from '../../../test/builders';
+import {createAddition} from '../../../test/contributionBuilders';
 import {
   confirmWheelchairAccess,
   openConfirmDetails,
 } from '../../../test/contributionForms';
-import type {TestOptions} from '../../../test/createTestServices';
+import {
+  createTestServices,
+  type TestOptions,
+} from '../../../test/createTestServices';
 import {advanceTime, openMap, setUpFakeTimers} from '../../../test/fakeTimers';
-import {pressControl} from '../../../test/renderApp';
+import {launchApp, pressControl} from '../../../test/renderApp';
 import {setAirplaneMode} from '../../../test/setAirplaneMode';
 
 const FIRST_QUESTION = 'Is it a single-occupancy room?';
@@ -195,6 +199,25 @@ it('replaces a confirmation that is still queued', async () => {
   expect(
     services.apiClient.network.getPayloads('submitConfirmation'),
   ).toMatchObject([{answers: {wheelchair: 'yes', shower: 'no'}}]);
+});
+
+it('does not report answers as sent when their new restroom is refused as a duplicate', async () => {
+  const services = createTestServices({
+    restrooms: [restroom],
+    storedValues: {contributionQueue: [createAddition(restroom)]},
+  });
+  services.apiClient.network.setFault('hanging');
+  await launchApp(services);
+  await openConfirmDetails('Depot Loo');
+  await confirmWheelchairAccess();
+
+  services.apiClient.network.setFault(null);
+  await advanceTime();
+
+  expect(screen.queryByText(/^Thank you/)).toBeNull();
+  expect(
+    screen.getByText(/^Something you saved couldn’t be sent/),
+  ).toBeOnTheScreen();
 });
 
 describe('closing the form', () => {

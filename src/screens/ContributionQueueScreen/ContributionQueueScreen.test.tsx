@@ -3,13 +3,14 @@ import {screen} from '@testing-library/react-native';
 import type {Contribution} from '@/models/contributions';
 
 import type {Fault} from '../../../dev/fakes/api/FakeNetwork';
-import {createRestroom} from '../../../test/builders';
+import {createRestroom, offsetPosition} from '../../../test/builders';
 import {
   createAddition,
   createClosedReport,
   createConfirmation,
+  createNewRestroom,
 } from '../../../test/contributionBuilders';
-import {openWaitingToSend} from '../../../test/contributionForms';
+import {enterText, openWaitingToSend} from '../../../test/contributionForms';
 import {createTestServices} from '../../../test/createTestServices';
 import {
   advanceTime,
@@ -101,4 +102,52 @@ it('moves a duplicate’s confirmation to the existing restroom only when asked'
     {restroomId: restroom.id, answers: {wheelchair: 'yes'}},
   ]);
   expect(screen.getByText('Nothing is waiting')).toBeOnTheScreen();
+});
+
+describe('editing a refused restroom', () => {
+  const fields = createNewRestroom(offsetPosition(300), {
+    roomType: 'family',
+    keyScheme: 'MLAK',
+    listedAttributes: {shower: true},
+    entranceInstructions: 'Side door',
+  });
+
+  async function openRefusedAddition() {
+    const contribution = {...createAddition(fields), fields};
+    const services = await openMap({
+      storedValues: {
+        contributionRefusals: [{contribution, code: 'invalid_request'}],
+      },
+    });
+    await openWaitingToSend();
+    await pressAndWait('Edit, Depot Loo');
+    return services;
+  }
+
+  it('sends the correction with every other field as it was typed', async () => {
+    const {apiClient} = await openRefusedAddition();
+
+    await enterText('Name', 'Depot');
+    await pressAndWait('Add to the map');
+
+    expect(apiClient.network.getPayloads('addRestroom')).toMatchObject([
+      {...fields, name: 'Depot'},
+    ]);
+  });
+
+  it('removes the refusal once the correction is sent', async () => {
+    await openRefusedAddition();
+
+    await pressAndWait('Add to the map');
+
+    expect(screen.getByText('Nothing is waiting')).toBeOnTheScreen();
+  });
+
+  it('keeps the refusal when the form is closed unsent', async () => {
+    await openRefusedAddition();
+
+    await pressAndWait('Close');
+
+    expect(screen.getByText(/^This wasn’t accepted/)).toBeOnTheScreen();
+  });
 });

@@ -60,6 +60,18 @@ export function RefusalCard({refusal}: {refusal: Refusal}) {
             updateState(state => dismissRefusal(state, contribution.id))
           }
         />
+        {contribution.kind === 'newRestroom' && !existingRestroom && (
+          <Button
+            isCompact
+            accessibilityLabel={joinForSpeech([t('edit'), name])}
+            label={t('edit')}
+            onPress={() =>
+              navigation.navigate('AddRestroom', {
+                refusedAddition: contribution,
+              })
+            }
+          />
+        )}
         {heldConfirmation && (
           <Button isCompact label={t('move')} onPress={moveAnswers} />
         )}
