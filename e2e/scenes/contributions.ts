@@ -77,6 +77,14 @@ export const contributionTours: Record<string, Tour> = {
     );
   },
 
+  async confirmWithoutFix({t, launchApp, pressControl, showScene}) {
+    await launchApp({controls: {gpsSignal: 'stale'}});
+    await pressControl('Laneway Library');
+    await pressControl(t('map:details'));
+    await pressControl(t('detail:confirm'));
+    await showScene('confirm-no-fix', t('contributions:confirm.noFix.title'));
+  },
+
   // Stays offline after its first contribution, so the seeded restroom does not change.
   async queue(driver) {
     const {app, page, t, goBack, pressControl, showScene} = driver;
@@ -107,5 +115,7 @@ export const contributionTours: Record<string, Tour> = {
     await pressControl(t('map:settings'));
     await pressControl(t('settings:waitingToSend'));
     await showScene('queue', t('contributions:queue.offline'));
+    await pressControl(t('contributions:queue.edit'));
+    await showScene('add-refused', t('contributions:add.submit'));
   },
 };

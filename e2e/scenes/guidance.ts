@@ -1,10 +1,13 @@
-import type {Route} from '@/models/apiTypes';
+import type {Route, RouteRequest} from '@/models/apiTypes';
 
 import {DEFAULT_CONTROL_STATE} from '../../dev/preview/controls/PreviewControls';
 import {failRequests, withRequestsPending} from '../support/networkFaults';
 import type {Tour} from '../support/TourDriver';
 import {withTimeoutsSuspended} from '../support/withTimeoutsSuspended';
 import {DESERT_POSITION, WHEELCHAIR_PROFILE} from './sampleData';
+
+const ROUTE_END_OFFSET_DEGREES = 0.001;
+const WALKING_STEP_METERS = 30;
 
 export const guidanceTours: Record<string, Tour> = {
   async emergency(driver) {
@@ -71,6 +74,26 @@ export const guidanceTours: Record<string, Tour> = {
     await showScene('route-with-steps', t('guidance:stepFree.missing'));
   },
 
+  async finalApproach({app, page, t, launchApp, pressControl, showScene}) {
+    // Every seeded restroom is beside a street, so the route is requested to another point.
+    await page.route('**/api/route', route => {
+      const request: RouteRequest = route.request().postDataJSON();
+      const destinations = request.destinations.map(({lat, lng}) => ({
+        lat,
+        lng: lng + ROUTE_END_OFFSET_DEGREES,
+      }));
+      return route.continue({postData: {...request, destinations}});
+    });
+    await launchApp();
+    await pressControl('Laneway Library');
+    await pressControl(t('restroom:navigate'));
+    await page.getByRole('timer').waitFor();
+    while (await app.advanceAlongRoute(WALKING_STEP_METERS)) {
+      await app.waitForRendering();
+    }
+    await showScene('route-final-approach', page.getByRole('timer'));
+  },
+
   async emergencyWithWeakSensors(driver) {
     const {page, t, showScene} = driver;
     await failRequests(page, '/route');
@@ -99,6 +122,7 @@ export const guidanceTours: Record<string, Tour> = {
         t('guidance:location.locating.message'),
       );
     });
+    await showScene('emergency-slow-fix', t('guidance:location.slow.message'));
 
     await failRequests(page, '/restrooms');
     await withRequestsPending(driver, async () => {

@@ -53,6 +53,16 @@ export const settingsTours: Record<string, Tour> = {
     await showScene('sources', 'Sample Council');
   },
 
+  async noDataSources({page, t, launchApp, pressControl, showScene}) {
+    await page.route('/api/sources', route =>
+      route.fulfill({json: {sources: []}}),
+    );
+    await launchApp();
+    await pressControl(t('map:settings'));
+    await pressControl(t('settings:sources.title'));
+    await showScene('sources-empty', t('settings:sources.empty.title'));
+  },
+
   async crash({page, t, launchApp, pressControl, showScene}) {
     // A response that violates the API schema makes the screen throw while it renders.
     await page.route('/api/sources', route =>
