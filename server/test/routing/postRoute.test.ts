@@ -1,6 +1,7 @@
 import polylineCodec from '@googlemaps/polyline-codec';
 import {afterAll, beforeAll, describe, expect, it} from 'vitest';
 
+import {WALKING_SPEED_KMH} from '../../src/routing/costings.js';
 import {getDistanceMeters} from '../../src/routing/distance.js';
 import {
   createFootway,
@@ -131,6 +132,24 @@ describe('the choice of destination', () => {
     );
 
     expect(fastest?.destinationIndex).toBe(1);
+  });
+
+  it('lists the durations of 20 destinations in request order', async () => {
+    const destinations = Array.from({length: 20}, (_, index): GridPoint => [
+      2050 - index * 50,
+      1000,
+    ]).with(14, OUTSIDE_DATA);
+    const walkingMetersPerSecond = WALKING_SPEED_KMH / 3.6;
+
+    const {fastest} = await server.getRoutes(ORIGIN, destinations);
+
+    expect(fastest?.destinationDurationsSeconds).toEqual(
+      destinations.map(point =>
+        point === OUTSIDE_DATA
+          ? null
+          : expect.closeTo((point[0] - ORIGIN[0]) / walkingMetersPerSecond, -1),
+      ),
+    );
   });
 
   it('reaches a destination on a disconnected path from the nearest street', async () => {
