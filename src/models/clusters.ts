@@ -4,7 +4,7 @@ import type {Attribute, Coordinates, Restroom} from './apiTypes';
 import {expandToGrid} from './cells';
 import {
   type ConfidenceLevel,
-  countGreen,
+  countGreenRestrooms,
   getConfidenceLevel,
 } from './confidence';
 import {
@@ -64,7 +64,7 @@ function createMapItem(
     coordinates: toCoordinates(first),
     restrooms,
     restroomCount,
-    greenCount: countGreen(restrooms, needs),
+    greenCount: countGreenRestrooms(restrooms, needs),
   };
 }
 

@@ -21,7 +21,7 @@ export function getConfidenceLevel(
   return isListedAsPrivate ? 'purpleOutlined' : 'blue';
 }
 
-export function countGreen(
+export function countGreenRestrooms(
   restrooms: readonly Restroom[],
   needs: readonly Attribute[],
 ): number {

@@ -87,7 +87,7 @@ export function isPending(
 }
 
 /** The contribution is a confirmation that waits for the user to move it to an existing restroom. */
-export function isHeld(
+export function isConfirmationHeld(
   {refusals}: ContributionState,
   contributionId: string,
 ): boolean {

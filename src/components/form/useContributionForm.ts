@@ -52,10 +52,13 @@ export function useContributionForm({
     }
   });
 
-  const isComplete = status === 'accepted' || status === 'queued';
+  const isComplete = status !== 'editing' && status !== 'sending';
   const completeForm = useEffectEvent(() => {
-    haptics.playCue('success');
-    showToast(status === 'accepted' ? acceptedMessage : t('form.queued'));
+    // The queue announces the refusal that holds a confirmation.
+    if (status !== 'held') {
+      haptics.playCue('success');
+      showToast(status === 'accepted' ? acceptedMessage : t('form.queued'));
+    }
     // Without a target the stack pops its top screen, which the quick action may have made Emergency.
     navigation.dispatch(({key}) => ({...StackActions.pop(), target: key}));
   });

@@ -8,7 +8,7 @@ import {
   type Contribution,
   type ContributionContent,
   findRefusal,
-  isHeld,
+  isConfirmationHeld,
   isPending,
   type Refusal,
 } from '@/models/contributions';
@@ -28,7 +28,8 @@ const ANSWER_TIMEOUT_MS = 5_000;
 export interface Submission {
   /** The same for every attempt, so a second tap or a corrected form replaces the first. */
   contributionId: string;
-  status: 'editing' | 'sending' | 'queued' | 'accepted';
+  /** `held` is a confirmation whose new restroom was refused as a duplicate. */
+  status: 'editing' | 'sending' | 'queued' | 'held' | 'accepted';
   /** The answer to the last attempt. */
   refusal: Refusal | undefined;
   submitContribution: (
@@ -61,8 +62,8 @@ export function useSubmission(): Submission {
         ? 'sending'
         : 'queued';
     }
-    if (isHeld(state, contributionId)) {
-      return 'queued';
+    if (isConfirmationHeld(state, contributionId)) {
+      return 'held';
     }
     return isSubmitted && !refusal ? 'accepted' : 'editing';
   }
